@@ -1,0 +1,93 @@
+import { movesStock, seesStock } from '../permissions';
+import { pageOf } from '../schemas/common';
+import {
+  branchPageQuery,
+  newStockReceipt,
+  newTransfer,
+  receiptReversal,
+  stockLevel,
+  stockMove,
+  stockQuery,
+  stockReceipt,
+  transfer,
+} from '../schemas/stock';
+import { endpoint } from './endpoint';
+
+export const stockApi = {
+  levels: endpoint({
+    method: 'GET',
+    path: '/stock',
+    summary: 'List stock levels of all branches',
+    access: seesStock,
+    query: stockQuery,
+    reply: pageOf(stockLevel),
+    topics: ['stock'],
+  }),
+  moves: endpoint({
+    method: 'GET',
+    path: '/stock/moves',
+    summary: 'List stock moves, newest first',
+    access: seesStock,
+    query: stockQuery,
+    reply: pageOf(stockMove),
+    topics: ['stock'],
+  }),
+  receive: endpoint({
+    method: 'POST',
+    path: '/stock/receive',
+    summary: 'Receive stock',
+    access: movesStock,
+    body: newStockReceipt,
+    reply: stockReceipt,
+  }),
+  receipts: endpoint({
+    method: 'GET',
+    path: '/stock/receipts',
+    summary: 'List receipts of stock',
+    access: seesStock,
+    query: branchPageQuery,
+    reply: pageOf(stockReceipt),
+    topics: ['stock'],
+  }),
+  receipt: endpoint({
+    method: 'GET',
+    path: '/stock/receipts/:id',
+    summary: 'One receipt of stock',
+    access: seesStock,
+    reply: stockReceipt,
+    topics: ['stock'],
+  }),
+  reverseReceipt: endpoint({
+    method: 'POST',
+    path: '/stock/receipts/:id/reverse',
+    summary: 'Reverse a receipt of stock, in whole or in part',
+    access: ['stock.adjust'],
+    body: receiptReversal,
+    reply: stockReceipt,
+  }),
+  sendTransfer: endpoint({
+    method: 'POST',
+    path: '/stock/transfer',
+    summary: 'Move stock to another branch',
+    access: movesStock,
+    body: newTransfer,
+    reply: transfer,
+  }),
+  transfers: endpoint({
+    method: 'GET',
+    path: '/stock/transfers',
+    summary: 'List transfers',
+    access: seesStock,
+    query: branchPageQuery,
+    reply: pageOf(transfer),
+    topics: ['stock'],
+  }),
+  transfer: endpoint({
+    method: 'GET',
+    path: '/stock/transfers/:id',
+    summary: 'One transfer',
+    access: seesStock,
+    reply: transfer,
+    topics: ['stock'],
+  }),
+};

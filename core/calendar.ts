@@ -1,0 +1,38 @@
+import { TZDate } from '@date-fns/tz';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
+
+// Days are `YYYY-MM-DD` and months `YYYY-MM`: they compare as text and belong to no zone.
+const readDay = (day: string) => new TZDate(Date.parse(day), 'UTC');
+const writeDay = (date: Date) => formatISO(date, { representation: 'date' });
+
+/** The day that an instant falls on in a time zone. */
+export const dayIn = (timeZone: string, instant: Date) => writeDay(new TZDate(instant, timeZone));
+
+/** The instant at which a day begins in a time zone. */
+export function startOfDayIn(timeZone: string, day: string): Date {
+  const date = readDay(day);
+  return new Date(+new TZDate(date.getFullYear(), date.getMonth(), date.getDate(), timeZone));
+}
+
+export const shiftDay = (day: string, days: number) => writeDay(addDays(readDay(day), days));
+export const daysBetween = (from: string, to: string) =>
+  differenceInCalendarDays(readDay(to), readDay(from));
+
+export const monthOf = (day: string) => day.slice(0, 7);
+export const firstDayOf = (month: string) => `${month}-01`;
+export const lastDayOf = (month: string) => writeDay(lastDayOfMonth(readDay(firstDayOf(month))));
+export const shiftMonth = (month: string, months: number) =>
+  monthOf(writeDay(addMonths(readDay(firstDayOf(month)), months)));
+
+export function isTimeZone(name: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone: name });
+    return true;
+  } catch {
+    return false;
+  }
+}

@@ -1,0 +1,48 @@
+export const permissions = [
+  'pos.sell',
+  'pos.discount', // also changing a price or tax rate at the till
+  'pos.return',
+  'pos.void', // also reversing a return, and sending another seller's queue
+  'cost.view', // costs and profit
+  'items.manage',
+  'stock.view',
+  'stock.move', // receiving, ordering and transferring
+  'stock.adjust', // counts, reversing a receipt, selling beyond stock
+  'debts.collect',
+  'debts.writeoff', // also reversing a payment
+  'reports.view',
+  'acct.post',
+  'hr.staff', // employees and attendance
+  'hr.salary',
+  'hr.payroll',
+  'hr.review',
+  'loans.manage',
+  'loans.approve',
+  'loans.override',
+  'proj.manage',
+  'prod.manage',
+  'admin', // settings, branches, roles and staff
+] as const;
+
+export type Permission = (typeof permissions)[number];
+
+export const holdsAny = (held: readonly Permission[], wanted: readonly Permission[]) =>
+  wanted.some((permission) => held.includes(permission));
+
+// Groups, of which any one permission is enough.
+export const movesStock = ['stock.move', 'stock.adjust'] as const;
+export const seesStock = [
+  ...movesStock,
+  'stock.view',
+  'items.manage',
+  'pos.sell',
+  'prod.manage',
+] as const;
+export const seesSales = [
+  'pos.sell',
+  'pos.return',
+  'pos.void',
+  'debts.collect',
+  'reports.view',
+  'acct.post',
+] as const;

@@ -1,0 +1,15 @@
+import { z } from 'zod';
+import { seesSales } from '../permissions';
+import { decimal, guarded, id } from './common';
+
+/** Without a branch, all of the caller's. */
+export const dashboardQuery = z.strictObject({ branchId: id.optional() });
+export type DashboardQuery = z.output<typeof dashboardQuery>;
+
+export const dashboard = z.object({
+  /** With tax, less today's returns and voids. */
+  todaySales: guarded(z.object({ total: decimal, count: z.int() }), ...seesSales),
+  /** What a new business does next; null after its first sale. */
+  nextStep: z.enum(['add_item', 'receive_stock', 'sell']).nullable(),
+});
+export type Dashboard = z.output<typeof dashboard>;
