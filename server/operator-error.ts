@@ -1,0 +1,2 @@
+/** A fault that whoever runs the server can put right. It is printed without a stack trace. */
+export class OperatorError extends Error {}
