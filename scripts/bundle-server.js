@@ -1,0 +1,22 @@
+import fs from 'node:fs';
+import { build } from 'esbuild';
+
+// The package's own dependencies are those that hold native code or WebAssembly.
+const { dependencies } = JSON.parse(fs.readFileSync('package.json', 'utf8'));
+
+await build({
+  entryPoints: ['server/main.ts', 'server/**/*.child.ts'],
+  entryNames: '[name]',
+  outdir: 'dist',
+  bundle: true,
+  external: Object.keys(dependencies),
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  legalComments: 'linked',
+  // Bundled CommonJS packages still require Node's own modules.
+  banner: {
+    js: `const require = process.getBuiltinModule('module').createRequire(import.meta.url);`,
+  },
+  logLevel: 'warning',
+});
