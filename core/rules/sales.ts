@@ -1,3 +1,4 @@
+import type { Sale } from '../schemas/sales';
 import { westernDigits } from './typed-text';
 
 // Crockford's alphabet leaves out the letters that are misread as digits.
@@ -21,7 +22,7 @@ export const readSaleReference = (typed: string) =>
 export function saleStatus(
   sale: { status: 'paid' | 'open' | 'void'; dueDate: string | null },
   today: string,
-) {
+): Sale['status'] {
   const late = sale.status === 'open' && sale.dueDate !== null && sale.dueDate < today;
   return late ? 'overdue' : sale.status;
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { permissions } from '../permissions';
-import { email, id, optionalText, requiredText } from './common';
+import { email, id, instant, optionalText, requiredText } from './common';
 
 const permissionList = z.array(z.enum(permissions)).max(200);
 const branchIds = z.array(id).max(1000);
@@ -55,5 +55,6 @@ export const actor = z.object({
   isOwner: z.boolean(),
   permissions: permissionList,
   branchIds,
+  joinedAt: instant.nullable(),
 });
 export type Actor = z.output<typeof actor>;

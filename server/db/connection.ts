@@ -1,0 +1,61 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import type { PoolClient, QueryConfig } from 'pg';
+import { rememberEach } from './remember';
+import { Stage } from './stage';
+
+export type Db = NodePgDatabase;
+
+/** A pooled client, with what its current transaction has sent or staged but not yet awaited. */
+export class Connection {
+  readonly db: Db;
+  stage = new Stage();
+  #businessId: string | null = null;
+  #unanswered: Promise<unknown>[] = [];
+
+  constructor(private readonly client: PoolClient) {
+    // Drizzle calls only `query`, and goes through ours so that staged rows are written first.
+    this.db = drizzle({ client: this as unknown as PoolClient, casing: 'snake_case' });
+  }
+
+  begin(businessId: string | null) {
+    this.#businessId = businessId;
+    this.send({ text: 'begin' });
+    if (businessId === null) return;
+    // A SET LOCAL in a query of its own is the only form that Citus passes on to its workers.
+    this.send({ text: `set local app.business_id = ${this.client.escapeLiteral(businessId)}` });
+  }
+
+  /** Sends a statement without waiting. If it fails, so does the next query, with its error. */
+  send(statement: QueryConfig) {
+    const answer = this.client.query(statement);
+    answer.catch(() => undefined);
+    this.#unanswered.push(answer);
+  }
+
+  async query(statement: QueryConfig, values?: unknown[]) {
+    const staged = this.stage.drain(this.#businessId);
+    if (staged) this.send(staged);
+    const [result] = await Promise.all([
+      this.client.query(statement, values),
+      ...this.#unanswered.splice(0),
+    ]);
+    return result;
+  }
+
+  async commit() {
+    const { command } = await this.query({ text: 'commit' });
+    // PostgreSQL answers a COMMIT after a swallowed error with a silent rollback.
+    if (command !== 'COMMIT') throw new Error('The transaction had failed and was rolled back');
+  }
+
+  async rollBack() {
+    this.stage = new Stage();
+    this.#unanswered = [];
+    await this.client.query('rollback');
+  }
+}
+
+export const connectionOf = rememberEach((client: PoolClient) => new Connection(client));
+
+/** Builds a query once for each connection. For hot paths, with `.prepare(name)`. */
+export const prepared = <Query>(build: (db: Db) => Query) => rememberEach(build);

@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'drizzle-orm';
+import { boolean, foreignKey, integer, pgPolicy, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { businessTable, currentBusiness, instant, keyOf } from '../columns';
+
+export const businesses = pgTable(
+  'businesses',
+  {
+    id: uuid().primaryKey(),
+    name: text().notNull(),
+    currency: text().notNull(),
+    decimals: integer().notNull(),
+    timeZone: text().notNull(),
+    pricesIncludeTax: boolean().notNull().default(false),
+    reminderLeadDays: integer().notNull().default(3),
+    address: text(),
+    phone: text(),
+    taxNumber: text(),
+    receiptFooter: text(),
+    ownerId: uuid().notNull(),
+    deletionRequestedAt: instant(),
+    // Renewed with any change to the settings, branches, roles or members, so that a server can
+    // tell from the session look-up alone whether what it remembers of them still holds.
+    accessStamp: uuid().notNull().$onUpdate(randomUUID),
+  },
+  // Sign-in and jobs look across businesses; work inside one sees that one alone.
+  () => [pgPolicy('own_business', { using: sql`id = coalesce(${currentBusiness}, id)` })],
+);
+
+export const branches = businessTable(
+  'branches',
+  {
+    id: uuid().notNull(),
+    name: text().notNull(),
+    /** The order in which the branches were opened. */
+    position: integer().notNull(),
+    archived: boolean().notNull().default(false),
+  },
+  (t) => [keyOf(t, t.id), foreignKey({ columns: [t.businessId], foreignColumns: [businesses.id] })],
+);

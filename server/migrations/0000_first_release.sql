@@ -1,0 +1,457 @@
+CREATE TABLE "account_days" (
+	"business_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"account_id" uuid NOT NULL,
+	"branch_id" uuid,
+	"debit" numeric NOT NULL,
+	"credit" numeric NOT NULL,
+	CONSTRAINT "account_days_key" UNIQUE NULLS NOT DISTINCT("business_id","date","account_id","branch_id")
+);
+--> statement-breakpoint
+ALTER TABLE "account_days" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "accounts" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"code" text NOT NULL,
+	"name" text NOT NULL,
+	"type" text NOT NULL,
+	"parent_id" uuid,
+	"purpose" text,
+	CONSTRAINT "accounts_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "accounts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "cost_centers" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"project_id" uuid,
+	CONSTRAINT "cost_centers_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "cost_centers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "activities" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"subject" text NOT NULL,
+	"branch_id" uuid,
+	"details" jsonb NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"by" uuid NOT NULL,
+	CONSTRAINT "activities_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "activities" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "job_runs" (
+	"business_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"day" date NOT NULL,
+	CONSTRAINT "job_runs_business_id_name_pk" PRIMARY KEY("business_id","name")
+);
+--> statement-breakpoint
+ALTER TABLE "job_runs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "requests" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"fingerprint" text NOT NULL,
+	"reply" text NOT NULL,
+	"by" uuid NOT NULL,
+	CONSTRAINT "requests_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "requests" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "attempt_counts" (
+	"key" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"resets_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"current_business_id" uuid,
+	"device" text,
+	"token_hash" text NOT NULL,
+	"refresh_hash" text NOT NULL,
+	"previous_refresh_hash" text,
+	"rotation_salt" text,
+	"created_at" timestamp with time zone NOT NULL,
+	"refreshed_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash"),
+	CONSTRAINT "sessions_refresh_hash_unique" UNIQUE("refresh_hash"),
+	CONSTRAINT "sessions_previous_refresh_hash_unique" UNIQUE("previous_refresh_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"wrong_tries" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "user_businesses" (
+	"user_id" uuid NOT NULL,
+	"member_of" uuid NOT NULL,
+	CONSTRAINT "user_businesses_user_id_member_of_pk" PRIMARY KEY("user_id","member_of")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"last_business_id" uuid,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "branches" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"position" integer NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "branches_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "branches" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "businesses" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"currency" text NOT NULL,
+	"decimals" integer NOT NULL,
+	"time_zone" text NOT NULL,
+	"prices_include_tax" boolean DEFAULT false NOT NULL,
+	"reminder_lead_days" integer DEFAULT 3 NOT NULL,
+	"address" text,
+	"phone" text,
+	"tax_number" text,
+	"receipt_footer" text,
+	"owner_id" uuid NOT NULL,
+	"deletion_requested_at" timestamp with time zone,
+	"access_stamp" uuid NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "businesses" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "customers" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"phone" text,
+	"search_text" text NOT NULL,
+	"changed_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "customers_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "customers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "deleted_items" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	CONSTRAINT "deleted_items_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "deleted_items" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "items" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"sku" text NOT NULL,
+	"sku_key" text NOT NULL,
+	"barcode" text,
+	"barcode_key" text,
+	"search_text" text NOT NULL,
+	"category" text,
+	"price" numeric NOT NULL,
+	"price_at_till" boolean DEFAULT false NOT NULL,
+	"cost" numeric DEFAULT '0' NOT NULL,
+	"tax_rate" numeric DEFAULT '0' NOT NULL,
+	"unit" text DEFAULT 'pcs' NOT NULL,
+	"reorder_level" numeric DEFAULT '0',
+	"is_raw" boolean DEFAULT false NOT NULL,
+	"tracked" boolean DEFAULT true NOT NULL,
+	"incomplete" boolean DEFAULT false NOT NULL,
+	"photo_url" text,
+	"archived" boolean DEFAULT false NOT NULL,
+	"changed_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "items_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "items" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "journal_lines" (
+	"business_id" uuid NOT NULL,
+	"journal_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"date" date NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"account_id" uuid NOT NULL,
+	"branch_id" uuid,
+	"cost_center_id" uuid,
+	"debit" numeric NOT NULL,
+	"credit" numeric NOT NULL,
+	CONSTRAINT "journal_lines_business_id_journal_id_position_pk" PRIMARY KEY("business_id","journal_id","position")
+);
+--> statement-breakpoint
+ALTER TABLE "journal_lines" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "journals" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"memo" text NOT NULL,
+	"source" text NOT NULL,
+	"source_id" uuid,
+	"status" text NOT NULL,
+	"reversal_of" uuid,
+	"at" timestamp with time zone NOT NULL,
+	"by" uuid NOT NULL,
+	CONSTRAINT "journals_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "journals" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "members" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"name" text NOT NULL,
+	"role_id" uuid NOT NULL,
+	"branch_ids" uuid[] NOT NULL,
+	"status" text NOT NULL,
+	"joined_at" timestamp with time zone,
+	CONSTRAINT "members_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "members" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "roles" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"permissions" text[] NOT NULL,
+	"is_owner" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "roles_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "roles" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "sale_exceptions" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"sale_id" uuid NOT NULL,
+	"sale_number" integer,
+	"branch_id" uuid NOT NULL,
+	"item_id" uuid,
+	"item_name" text,
+	"qty" numeric,
+	"value" numeric NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"by" uuid NOT NULL,
+	"seen_at" timestamp with time zone,
+	CONSTRAINT "sale_exceptions_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "sale_exceptions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "sale_lines" (
+	"business_id" uuid NOT NULL,
+	"sale_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"qty" numeric NOT NULL,
+	"price" numeric NOT NULL,
+	"discount" numeric NOT NULL,
+	"tax_rate" numeric NOT NULL,
+	"tax" numeric NOT NULL,
+	"total" numeric NOT NULL,
+	"cost" numeric NOT NULL,
+	"tracked" boolean NOT NULL,
+	"returned_qty" numeric NOT NULL,
+	"refunded" numeric NOT NULL,
+	"refunded_tax" numeric NOT NULL,
+	CONSTRAINT "sale_lines_business_id_sale_id_id_pk" PRIMARY KEY("business_id","sale_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "sale_lines" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "sales" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"number" integer,
+	"reference" text NOT NULL,
+	"customer_id" uuid,
+	"seller_id" uuid,
+	"shift_id" uuid,
+	"prices_include_tax" boolean NOT NULL,
+	"discount" numeric NOT NULL,
+	"tax" numeric NOT NULL,
+	"total" numeric NOT NULL,
+	"payment" text NOT NULL,
+	"cash_amount" numeric NOT NULL,
+	"card_amount" numeric NOT NULL,
+	"tendered" numeric,
+	"due_date" date,
+	"paid_amount" numeric NOT NULL,
+	"written_off" numeric NOT NULL,
+	"status" text NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"date" date NOT NULL,
+	"queued_at" timestamp with time zone,
+	"void_reason" text,
+	CONSTRAINT "sales_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "sales" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "seller_days" (
+	"business_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"sale_count" integer DEFAULT 0 NOT NULL,
+	"sold" numeric DEFAULT '0' NOT NULL,
+	"sold_tax" numeric DEFAULT '0' NOT NULL,
+	"discount" numeric DEFAULT '0' NOT NULL,
+	"return_count" integer DEFAULT 0 NOT NULL,
+	"returned" numeric DEFAULT '0' NOT NULL,
+	"returned_tax" numeric DEFAULT '0' NOT NULL,
+	"void_count" integer DEFAULT 0 NOT NULL,
+	"voided" numeric DEFAULT '0' NOT NULL,
+	"voided_tax" numeric DEFAULT '0' NOT NULL,
+	CONSTRAINT "seller_days_business_id_date_branch_id_seller_id_pk" PRIMARY KEY("business_id","date","branch_id","seller_id")
+);
+--> statement-breakpoint
+ALTER TABLE "seller_days" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "stock_levels" (
+	"business_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"qty" numeric NOT NULL,
+	"low_alerted" boolean DEFAULT false NOT NULL,
+	"version" integer NOT NULL,
+	"changed_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "stock_levels_business_id_item_id_branch_id_pk" PRIMARY KEY("business_id","item_id","branch_id")
+);
+--> statement-breakpoint
+ALTER TABLE "stock_levels" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "stock_moves" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"qty" numeric NOT NULL,
+	"qty_after" numeric NOT NULL,
+	"type" text NOT NULL,
+	"ref_id" uuid NOT NULL,
+	"reason" text,
+	"at" timestamp with time zone NOT NULL,
+	"by" uuid NOT NULL,
+	CONSTRAINT "stock_moves_business_id_at_id_pk" PRIMARY KEY("business_id","at","id")
+);
+--> statement-breakpoint
+ALTER TABLE "stock_moves" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "stock_receipt_lines" (
+	"business_id" uuid NOT NULL,
+	"receipt_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"qty" numeric NOT NULL,
+	"cost" numeric NOT NULL,
+	"cost_before" numeric NOT NULL,
+	"reversed_qty" numeric NOT NULL,
+	CONSTRAINT "stock_receipt_lines_business_id_receipt_id_id_pk" PRIMARY KEY("business_id","receipt_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "stock_receipt_lines" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "stock_receipts" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"paid_from" text NOT NULL,
+	"value" numeric NOT NULL,
+	"tax" numeric NOT NULL,
+	"note" text,
+	"at" timestamp with time zone NOT NULL,
+	"by" uuid NOT NULL,
+	CONSTRAINT "stock_receipts_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "stock_receipts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "transfers" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"from_branch_id" uuid NOT NULL,
+	"to_branch_id" uuid NOT NULL,
+	"lines" jsonb NOT NULL,
+	"value" numeric NOT NULL,
+	"note" text,
+	"at" timestamp with time zone NOT NULL,
+	"by" uuid NOT NULL,
+	CONSTRAINT "transfers_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "transfers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "account_days" ADD CONSTRAINT "account_days_business_id_account_id_accounts_business_id_id_fk" FOREIGN KEY ("business_id","account_id") REFERENCES "public"."accounts"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "accounts" ADD CONSTRAINT "accounts_business_id_parent_id_accounts_business_id_id_fk" FOREIGN KEY ("business_id","parent_id") REFERENCES "public"."accounts"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_current_business_id_businesses_id_fk" FOREIGN KEY ("current_business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_businesses" ADD CONSTRAINT "user_businesses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_businesses" ADD CONSTRAINT "user_businesses_member_of_businesses_id_fk" FOREIGN KEY ("member_of") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_last_business_id_businesses_id_fk" FOREIGN KEY ("last_business_id") REFERENCES "public"."businesses"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "branches" ADD CONSTRAINT "branches_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "journal_lines" ADD CONSTRAINT "journal_lines_business_id_journal_id_journals_business_id_id_fk" FOREIGN KEY ("business_id","journal_id") REFERENCES "public"."journals"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_business_id_role_id_roles_business_id_id_fk" FOREIGN KEY ("business_id","role_id") REFERENCES "public"."roles"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sale_exceptions" ADD CONSTRAINT "sale_exceptions_business_id_sale_id_sales_business_id_id_fk" FOREIGN KEY ("business_id","sale_id") REFERENCES "public"."sales"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sale_lines" ADD CONSTRAINT "sale_lines_business_id_sale_id_sales_business_id_id_fk" FOREIGN KEY ("business_id","sale_id") REFERENCES "public"."sales"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sale_lines" ADD CONSTRAINT "sale_lines_business_id_item_id_items_business_id_id_fk" FOREIGN KEY ("business_id","item_id") REFERENCES "public"."items"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sales" ADD CONSTRAINT "sales_business_id_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sales" ADD CONSTRAINT "sales_business_id_customer_id_customers_business_id_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_business_id_item_id_items_business_id_id_fk" FOREIGN KEY ("business_id","item_id") REFERENCES "public"."items"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_business_id_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_moves" ADD CONSTRAINT "stock_moves_business_id_item_id_items_business_id_id_fk" FOREIGN KEY ("business_id","item_id") REFERENCES "public"."items"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_receipt_lines" ADD CONSTRAINT "stock_receipt_lines_business_id_receipt_id_stock_receipts_business_id_id_fk" FOREIGN KEY ("business_id","receipt_id") REFERENCES "public"."stock_receipts"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_receipts" ADD CONSTRAINT "stock_receipts_business_id_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfers" ADD CONSTRAINT "transfers_business_id_from_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","from_branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfers" ADD CONSTRAINT "transfers_business_id_to_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","to_branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "accounts_by_code" ON "accounts" USING btree ("business_id","code");--> statement-breakpoint
+CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "customers_by_name" ON "customers" USING btree ("business_id","search_text","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "items_by_sku" ON "items" USING btree ("business_id","sku_key");--> statement-breakpoint
+CREATE UNIQUE INDEX "items_by_barcode" ON "items" USING btree ("business_id","barcode_key") WHERE barcode_key is not null;--> statement-breakpoint
+CREATE INDEX "items_by_name" ON "items" USING btree ("business_id","search_text","id");--> statement-breakpoint
+CREATE INDEX "items_by_change" ON "items" USING btree ("business_id","changed_at");--> statement-breakpoint
+CREATE INDEX "journal_lines_by_account" ON "journal_lines" USING btree ("business_id","account_id","date","at");--> statement-breakpoint
+CREATE INDEX "journal_lines_by_cost_center" ON "journal_lines" USING btree ("business_id","cost_center_id","date") WHERE cost_center_id is not null;--> statement-breakpoint
+CREATE INDEX "journals_by_date" ON "journals" USING btree ("business_id","date","at");--> statement-breakpoint
+CREATE UNIQUE INDEX "journals_reversed_once" ON "journals" USING btree ("business_id","reversal_of") WHERE reversal_of is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "members_by_user" ON "members" USING btree ("business_id","user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "sales_by_number" ON "sales" USING btree ("business_id","branch_id","number");--> statement-breakpoint
+CREATE INDEX "sales_by_time" ON "sales" USING btree ("business_id","date","at","number");--> statement-breakpoint
+CREATE INDEX "sales_by_reference" ON "sales" USING btree ("business_id","reference");--> statement-breakpoint
+CREATE INDEX "sales_by_customer" ON "sales" USING btree ("business_id","customer_id","at") WHERE customer_id is not null;--> statement-breakpoint
+CREATE INDEX "sales_by_shift" ON "sales" USING btree ("business_id","shift_id") WHERE shift_id is not null;--> statement-breakpoint
+CREATE INDEX "sales_owed" ON "sales" USING btree ("business_id","customer_id","due_date") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "stock_moves_by_item" ON "stock_moves" USING btree ("business_id","item_id","at","id");--> statement-breakpoint
+CREATE INDEX "stock_receipts_by_time" ON "stock_receipts" USING btree ("business_id","at","id");--> statement-breakpoint
+CREATE INDEX "transfers_by_time" ON "transfers" USING btree ("business_id","at","id");--> statement-breakpoint
+CREATE POLICY "own_business" ON "account_days" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "accounts" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "cost_centers" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "activities" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "job_runs" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "requests" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "branches" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "businesses" AS PERMISSIVE FOR ALL TO public USING (id = coalesce(nullif(current_setting('app.business_id', true), '')::uuid, id));--> statement-breakpoint
+CREATE POLICY "own_business" ON "customers" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "deleted_items" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "items" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "journal_lines" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "journals" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "members" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "roles" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "sale_exceptions" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "sale_lines" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "sales" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "seller_days" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "stock_levels" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "stock_moves" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "stock_receipt_lines" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "stock_receipts" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "transfers" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);
