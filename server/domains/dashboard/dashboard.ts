@@ -1,0 +1,45 @@
+import { seesSales } from '@erp/core/permissions';
+import type { Dashboard, DashboardQuery } from '@erp/core/schemas/dashboard';
+import { eq, sql } from 'drizzle-orm';
+import { items, sellerDays, stockLevels } from '../../db/schema';
+import { can, inBranches, requireBranch } from '../shared/access';
+import { money } from '../shared/amounts';
+import type { Context } from '../shared/context';
+import { hasRow, only, own, total } from '../shared/rows';
+
+async function todaySales(ctx: Context, branchId?: string) {
+  const { sold, returned, voided, saleCount } = sellerDays;
+  const figures = only(
+    await ctx.db
+      .select({
+        total: total(sql`${sold} - ${returned} - ${voided}`),
+        count: total(saleCount).mapWith(Number),
+      })
+      .from(sellerDays)
+      .where(
+        own(
+          ctx,
+          sellerDays,
+          eq(sellerDays.date, ctx.today),
+          inBranches(ctx, sellerDays.branchId, branchId),
+        ),
+      ),
+  );
+  return { ...figures, total: money(ctx, figures.total) };
+}
+
+async function nextStep(ctx: Context): Promise<Dashboard['nextStep']> {
+  if (await hasRow(ctx, sellerDays)) return null;
+  if (!(await hasRow(ctx, items))) return 'add_item';
+  const ready =
+    (await hasRow(ctx, stockLevels)) || (await hasRow(ctx, items, eq(items.tracked, false)));
+  return ready ? 'sell' : 'receive_stock';
+}
+
+export async function getDashboard(ctx: Context, { branchId }: DashboardQuery): Promise<Dashboard> {
+  if (branchId) requireBranch(ctx, branchId, 'branchId');
+  return {
+    todaySales: can(ctx, ...seesSales) ? await todaySales(ctx, branchId) : undefined,
+    nextStep: await nextStep(ctx),
+  };
+}

@@ -1,0 +1,138 @@
+import { dec, ZERO } from '@erp/core/money';
+import { seesSales } from '@erp/core/permissions';
+import { salePostings } from '@erp/core/rules/sale-postings';
+import { saleReference } from '@erp/core/rules/sales';
+import type { NewSale, Sale } from '@erp/core/schemas/sales';
+import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
+import { prepared } from '../../db/connection';
+import { customers, saleLines, sales, sellerDays } from '../../db/schema';
+import type { RowOf } from '../../db/stage';
+import { invalid } from '../../failure';
+import { postJournal } from '../journals/post';
+import { requireOpenBranch } from '../shared/access';
+import { money } from '../shared/amounts';
+import type { Context } from '../shared/context';
+import { findRow, newId } from '../shared/rows';
+import { holdStock } from '../stock/hold';
+import { moveStock } from '../stock/move';
+import { judgeSale } from './departures';
+import { recordExceptions } from './exceptions';
+import { originOf } from './origin';
+import { priceSale, type PricedSale } from './pricing';
+
+export const announceSales = (ctx: Context, branchId: string) =>
+  ctx.announce({ topic: 'sales' }, { anyOf: seesSales, branchId });
+
+const lastNumber = prepared((db) =>
+  db
+    .select({ number: sales.number })
+    .from(sales)
+    .where(
+      and(
+        eq(sales.businessId, sql.placeholder('businessId')),
+        eq(sales.branchId, sql.placeholder('branchId')),
+        isNotNull(sales.number),
+      ),
+    )
+    .orderBy(desc(sales.number))
+    .limit(1)
+    .prepare('last_sale_number'),
+);
+
+const lineRows = (ctx: Context, saleId: string, priced: PricedSale): RowOf<typeof saleLines>[] =>
+  priced.lines.map(({ line: { item, qty, price, taxRate }, discount, tax, total }) => ({
+    saleId,
+    id: newId(),
+    itemId: item.id,
+    name: item.name,
+    qty,
+    price,
+    discount: money(ctx, discount),
+    taxRate,
+    tax: money(ctx, tax),
+    total: money(ctx, total),
+    cost: item.cost,
+    tracked: item.tracked,
+    returnedQty: '0',
+    refunded: '0',
+    refundedTax: '0',
+  }));
+
+const amountColumns = (ctx: Context, { paid, ...priced }: PricedSale) => ({
+  pricesIncludeTax: priced.pricesIncludeTax,
+  discount: money(ctx, priced.discount),
+  tax: money(ctx, priced.tax),
+  total: money(ctx, priced.total),
+  cashAmount: money(ctx, paid.cash),
+  cardAmount: money(ctx, paid.card),
+  paidAmount: money(ctx, paid.cash.plus(paid.card)),
+  writtenOff: money(ctx, ZERO),
+  status: paid.credit.gt(ZERO) ? ('open' as const) : ('paid' as const),
+});
+
+export async function recordSale(ctx: Context, input: NewSale): Promise<Sale> {
+  const { id, branchId, payment, customerId = null, shiftId = null } = input;
+  requireOpenBranch(ctx, branchId);
+  const { seller, at, date, queuedAt } = await originOf(ctx, input);
+  const by = seller.userId;
+  const dueDate = (payment === 'credit' && input.dueDate) || null;
+  if (dueDate && dueDate < date)
+    throw invalid('dueDate', 'due_date_past', 'The due date cannot be before the sale');
+  const customer = customerId
+    ? await findRow(ctx, customers, customerId, 'Customer', { field: 'customerId' })
+    : undefined;
+
+  // Holding the branch's stock also keeps its numbers in order. Both reads share one round trip.
+  const [stock, [last]] = await Promise.all([
+    holdStock(ctx, [branchId], input.lines),
+    lastNumber(ctx.db).execute({ businessId: ctx.businessId, branchId }),
+  ]);
+  const number = (last?.number ?? 0) + 1;
+  const priced = priceSale(ctx, stock, input);
+  const departures = await judgeSale(ctx, seller, stock, input, priced);
+
+  const lines = lineRows(ctx, id, priced);
+  const sale: RowOf<typeof sales> = {
+    id,
+    branchId,
+    number,
+    reference: saleReference(id),
+    customerId,
+    sellerId: by,
+    shiftId,
+    payment,
+    tendered: input.tendered ? money(ctx, input.tendered) : null,
+    dueDate,
+    at,
+    date,
+    queuedAt,
+    voidReason: null,
+    ...amountColumns(ctx, priced),
+  };
+  ctx.stage.insert(sales, [sale]);
+  ctx.stage.insert(saleLines, lines);
+  ctx.stage.add(sellerDays, [
+    {
+      date,
+      branchId,
+      sellerId: by,
+      saleCount: 1,
+      sold: sale.total,
+      soldTax: sale.tax,
+      discount: sale.discount,
+    },
+  ]);
+  recordExceptions(ctx, { saleId: id, saleNumber: number, branchId, at, by }, departures);
+
+  const moves = lines
+    .filter((line) => line.tracked)
+    .map(({ itemId, qty }) => ({ itemId, branchId, qty: dec(qty).neg() }));
+  await moveStock(ctx, stock, { type: 'sale', refId: id, at, by }, moves);
+  postJournal(
+    ctx,
+    { id, source: 'sale', sourceId: id, memo: `#${number}`, date },
+    salePostings({ ...priced, branchId, lines }, ctx.business.decimals),
+  );
+  announceSales(ctx, branchId);
+  return { ...sale, lines, customerName: customer?.name ?? null, sellerName: seller.name };
+}

@@ -1,0 +1,20 @@
+import { activities } from '../../db/schema';
+import type { Context } from './context';
+import { newId } from './rows';
+
+interface Activity {
+  /** `thing.what_happened`, such as `item.price_changed`. */
+  action: `${string}.${string}`;
+  subjectId: string;
+  /** The subject's name or number, as it was then. */
+  subject: string;
+  branchId?: string;
+  details?: { from?: string | null; to?: string | null; amount?: string; reason?: string };
+}
+
+/** Adds a line to the activity log. */
+export function audit(ctx: Context, activity: Activity) {
+  ctx.stage.insert(activities, [
+    { details: {}, ...activity, id: newId(), at: ctx.now, by: ctx.member.userId },
+  ]);
+}

@@ -1,0 +1,106 @@
+import { dec, sum, ZERO } from '@erp/core/money';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { prepared } from '../../db/connection';
+import { items, stockLevels } from '../../db/schema';
+import type { RowOf } from '../../db/stage';
+import type { Transaction } from '../../db/transaction';
+import { notFound } from '../../failure';
+
+const ALL_STOCK = 'stock';
+
+/** Waits for every move under way in the business, and keeps others out. */
+export const lockAllStock = (tx: Transaction) => tx.lock(ALL_STOCK);
+
+const { businessId: _businessId, ...levelColumns } = getTableColumns(stockLevels);
+
+const itemsWithLevels = prepared((db) =>
+  db
+    .select({
+      item: {
+        id: items.id,
+        name: items.name,
+        price: items.price,
+        priceAtTill: items.priceAtTill,
+        cost: items.cost,
+        taxRate: items.taxRate,
+        reorderLevel: items.reorderLevel,
+        tracked: items.tracked,
+        archived: items.archived,
+      },
+      level: levelColumns,
+    })
+    .from(items)
+    .leftJoin(
+      stockLevels,
+      and(
+        eq(stockLevels.businessId, items.businessId),
+        eq(stockLevels.itemId, items.id),
+        sql`(${stockLevels.branchId} = any(${sql.placeholder('branchIds')})) is not false`,
+      ),
+    )
+    .where(
+      and(
+        eq(items.businessId, sql.placeholder('businessId')),
+        sql`${items.id} = any(${sql.placeholder('itemIds')})`,
+      ),
+    )
+    .prepare('items_with_levels'),
+);
+
+type ItemRow = Awaited<ReturnType<ReturnType<typeof itemsWithLevels>['execute']>>[number]['item'];
+export type HeldLevel = RowOf<typeof stockLevels>;
+export type HeldItem = ItemRow & { levels: Map<string, HeldLevel> };
+
+/** Items and their levels, which no one else can change until the transaction ends. */
+export interface HeldStock {
+  everywhere: boolean;
+  items: ReadonlyMap<string, HeldItem>;
+  /** The item, or a 404 at the request's field. */
+  item: (itemId: string, field?: string) => HeldItem;
+}
+
+/**
+ * Locks stock and reads it: the step before any move. Hold only the branches concerned to move
+ * stock at its present cost, so that other branches go on selling. Hold it `everywhere` to change
+ * a cost, since that is an average over the whole business.
+ */
+export async function holdStock(
+  tx: Transaction,
+  where: readonly string[] | 'everywhere',
+  wanted: readonly { itemId: string }[],
+): Promise<HeldStock> {
+  const everywhere = where === 'everywhere';
+  if (everywhere) lockAllStock(tx);
+  else
+    tx.lock(
+      where.map((branchId) => `stock ${branchId}`),
+      { sharing: ALL_STOCK },
+    );
+
+  const rows = await itemsWithLevels(tx.db).execute({
+    businessId: tx.businessId,
+    branchIds: everywhere ? null : where,
+    itemIds: [...new Set(wanted.map(({ itemId }) => itemId))],
+  });
+  const held = new Map<string, HeldItem>();
+  for (const { item, level } of rows) {
+    const entry = held.get(item.id) ?? { ...item, levels: new Map<string, HeldLevel>() };
+    if (level) entry.levels.set(level.branchId, level);
+    held.set(item.id, entry);
+  }
+  return {
+    everywhere,
+    items: held,
+    item(itemId, field) {
+      const item = held.get(itemId);
+      if (!item) throw notFound('Item', field);
+      return item;
+    },
+  };
+}
+
+export const qtyIn = (item: HeldItem, branchId: string) =>
+  dec(item.levels.get(branchId)?.qty ?? ZERO);
+
+/** The business's quantity, of stock that is held everywhere. */
+export const qtyOverall = (item: HeldItem) => sum([...item.levels.values()].map(({ qty }) => qty));

@@ -1,0 +1,131 @@
+import { dec, sum, ZERO, type Decimal } from '@erp/core/money';
+import { seesStock } from '@erp/core/permissions';
+import { averageIn } from '@erp/core/rules/costing';
+import { credit, debit, type Posting } from '@erp/core/rules/postings';
+import type { MoveType } from '@erp/core/schemas/stock';
+import { sql } from 'drizzle-orm';
+import { items, stockLevels, stockMoves } from '../../db/schema';
+import type { Context } from '../shared/context';
+import { newId, own } from '../shared/rows';
+import { qtyIn, qtyOverall, type HeldItem, type HeldLevel, type HeldStock } from './hold';
+
+export interface Move {
+  itemId: string;
+  branchId: string;
+  /** Positive into the branch, negative out of it. */
+  qty: Decimal;
+  /** The unit cost to average in, or out again. Without it the item's cost stays as it is. */
+  cost?: Decimal;
+  /** The cost to go back to where averaging a move out leaves none. */
+  costIfEmptied?: Decimal;
+  reason?: string;
+}
+
+interface Cause {
+  type: MoveType;
+  refId: string;
+  /** By default now, and the caller. */
+  at?: string;
+  by?: string;
+}
+
+const MAX_LEVELS_IN_EVENT = 40;
+
+/**
+ * The one way in which stock changes. It does not judge whether there is enough. Returns postings
+ * that the document's journal must include: they keep the inventory account equal to the
+ * valuation where a cost had to be set outright.
+ */
+export async function moveStock(
+  ctx: Context,
+  stock: HeldStock,
+  cause: Cause,
+  moves: readonly Move[],
+): Promise<Posting[]> {
+  const { type, refId, at = ctx.now, by = ctx.member.userId } = cause;
+  const changed = new Set<HeldLevel>();
+  const recosted = new Set<HeldItem>();
+  const corrections = new Map<string, Decimal>();
+
+  const rows = moves.map((move) => {
+    const { itemId, branchId, qty, cost, reason } = move;
+    const item = stock.item(itemId);
+    if (cost) {
+      if (!stock.everywhere) throw new Error('A move with a cost needs the stock held everywhere');
+      const average = averageIn(
+        { qty: qtyOverall(item), cost: dec(item.cost) },
+        { qty, cost },
+        move.costIfEmptied,
+      );
+      if (!average.cost.eq(item.cost)) recosted.add(item);
+      item.cost = average.cost.toFixed();
+      corrections.set(branchId, sum([corrections.get(branchId) ?? ZERO, average.correction]));
+    }
+    const level = levelOf(ctx, item, branchId);
+    level.qty = qtyIn(item, branchId).plus(qty).toFixed();
+    changed.add(level);
+    return {
+      id: newId(),
+      itemId,
+      branchId,
+      qty: qty.toFixed(),
+      qtyAfter: level.qty,
+      type,
+      refId,
+      reason,
+      at,
+      by,
+    };
+  });
+
+  ctx.stage.insert(stockMoves, rows);
+  saveLevels(ctx, [...changed]);
+  if (recosted.size > 0) await saveCosts(ctx, [...recosted]);
+  return [...corrections].flatMap(([branchId, amount]) => [
+    debit('inventory', amount, branchId),
+    credit('cogs', amount, branchId),
+  ]);
+}
+
+function levelOf(ctx: Context, item: HeldItem, branchId: string): HeldLevel {
+  const level = item.levels.get(branchId) ?? {
+    itemId: item.id,
+    branchId,
+    qty: '0',
+    lowAlerted: false,
+    version: 0,
+    changedAt: ctx.now,
+  };
+  item.levels.set(branchId, level);
+  return level;
+}
+
+function saveLevels(ctx: Context, levels: HeldLevel[]) {
+  if (levels.length === 0) return;
+  for (const level of levels) {
+    level.version++;
+    level.changedAt = ctx.now;
+  }
+  ctx.stage.upsert(stockLevels, levels);
+
+  const changes = levels.map(({ itemId, branchId, qty, version }) => ({
+    itemId,
+    branchId,
+    qty,
+    version,
+  }));
+  ctx.announce(
+    { topic: 'stock', levels: levels.length <= MAX_LEVELS_IN_EVENT ? changes : undefined },
+    { anyOf: seesStock },
+  );
+}
+
+async function saveCosts(ctx: Context, recosted: HeldItem[]) {
+  const ids = sql.param(recosted.map(({ id }) => id));
+  const costs = sql.param(recosted.map(({ cost }) => cost));
+  await ctx.db
+    .update(items)
+    .set({ cost: sql`fresh.cost` })
+    .from(sql`unnest(${ids}::uuid[], ${costs}::numeric[]) as fresh(id, cost)`)
+    .where(own(ctx, items, sql`${items.id} = fresh.id`));
+}

@@ -1,0 +1,13 @@
+import { exceptionsApi, salesApi } from '@erp/core/api/sales';
+import { listExceptions, markExceptionSeen } from '../domains/sales/exceptions';
+import { getSale, listSales } from '../domains/sales/read';
+import { recordSale } from '../domains/sales/record';
+import { route } from '../http/route';
+
+export const saleRoutes = [
+  route(salesApi.create, (ctx, { body }) => recordSale(ctx, body)),
+  route(salesApi.list, (ctx, { query }) => listSales(ctx, query)),
+  route(salesApi.get, (ctx, { params }) => getSale(ctx, params.id)),
+  route(exceptionsApi.list, (ctx, { query }) => listExceptions(ctx, query)),
+  route(exceptionsApi.markSeen, (ctx, { params }) => markExceptionSeen(ctx, params.id)),
+];

@@ -1,0 +1,3 @@
+export * from './journals';
+export * from './sales';
+export * from './stock';
