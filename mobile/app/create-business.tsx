@@ -1,0 +1,1 @@
+export { CreateBusiness as default } from '@/components/auth/CreateBusiness';

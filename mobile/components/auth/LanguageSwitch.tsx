@@ -1,0 +1,18 @@
+import { Segments } from '@/components/ui';
+import { languageNames, useLanguage, useText } from '@/i18n';
+import { authText } from '@/i18n/auth';
+import { chooseLanguage } from '@/services/language';
+
+const options = (['en', 'ar'] as const).map((value) => ({ value, label: languageNames[value] }));
+
+export function LanguageSwitch() {
+  const t = useText(authText);
+  return (
+    <Segments
+      label={t('language')}
+      options={options}
+      value={useLanguage()}
+      onChange={(language) => void chooseLanguage(language)}
+    />
+  );
+}

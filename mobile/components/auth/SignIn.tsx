@@ -1,0 +1,30 @@
+import { Redirect } from 'expo-router';
+import { useState } from 'react';
+import { useText } from '@/i18n';
+import { authText } from '@/i18n/auth';
+import { commonText } from '@/i18n/common';
+import { activeProfile, useSessions } from '@/services/sessions';
+import { AuthCard } from './AuthCard';
+import { CodeStep } from './CodeStep';
+import { EmailStep } from './EmailStep';
+import { LanguageSwitch } from './LanguageSwitch';
+import { ServerAddress } from './ServerAddress';
+
+export function SignIn() {
+  const t = useText(authText);
+  const common = useText(commonText);
+  const [{ email, sent }, setProgress] = useState({ email: '', sent: false });
+  if (useSessions(activeProfile)) return <Redirect href="/" />;
+
+  return sent ? (
+    <AuthCard title={t('checkEmail')} text={t('codeSentTo', { email })}>
+      <CodeStep email={email} onBack={() => setProgress({ email, sent: false })} />
+    </AuthCard>
+  ) : (
+    <AuthCard title={common('appName')} text={t('signInHelp')}>
+      <EmailStep email={email} onSent={(address) => setProgress({ email: address, sent: true })} />
+      <LanguageSwitch />
+      <ServerAddress />
+    </AuthCard>
+  );
+}

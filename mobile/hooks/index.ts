@@ -1,0 +1,7 @@
+export * from './useApi';
+export * from './useBranches';
+export * from './useDebounced';
+export * from './useFormat';
+export * from './useMembership';
+export * from './useOnline';
+export * from './useWide';

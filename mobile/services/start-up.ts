@@ -1,0 +1,16 @@
+import { addFormats } from '@/i18n';
+import { onOtherTabWrite } from '@/platform/tabs';
+import { watchConnection } from './connection';
+import { currentFormat } from './current-format';
+import { loadLanguage } from './language';
+import { usePreferences } from './preferences';
+import { useSessions } from './sessions';
+
+/** Reads what the device has stored. It needs no network. */
+export async function startUp() {
+  await Promise.all([usePreferences.persist.rehydrate(), useSessions.persist.rehydrate()]);
+  onOtherTabWrite('sessions', () => void useSessions.persist.rehydrate());
+  addFormats(currentFormat);
+  watchConnection();
+  await loadLanguage();
+}
