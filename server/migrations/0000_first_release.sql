@@ -231,6 +231,43 @@ CREATE TABLE "roles" (
 );
 --> statement-breakpoint
 ALTER TABLE "roles" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "digests" (
+	"business_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"sent_on" date,
+	"sent_at" timestamp with time zone,
+	"retry_at" timestamp with time zone,
+	CONSTRAINT "digests_business_id_user_id_pk" PRIMARY KEY("business_id","user_id")
+);
+--> statement-breakpoint
+ALTER TABLE "digests" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "inbox_preferences" (
+	"business_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"muted_branch_ids" uuid[] NOT NULL,
+	"phone" boolean NOT NULL,
+	"digest_hour" integer,
+	"quiet_hours" jsonb,
+	"language" text NOT NULL,
+	CONSTRAINT "inbox_preferences_business_id_user_id_pk" PRIMARY KEY("business_id","user_id")
+);
+--> statement-breakpoint
+ALTER TABLE "inbox_preferences" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"values" jsonb NOT NULL,
+	"link" text NOT NULL,
+	"branch_id" uuid,
+	"any_of" text[],
+	"at" timestamp with time zone NOT NULL,
+	"read_at" timestamp with time zone,
+	CONSTRAINT "notifications_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "notifications" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "sale_exceptions" (
 	"business_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -422,6 +459,8 @@ CREATE INDEX "journal_lines_by_cost_center" ON "journal_lines" USING btree ("bus
 CREATE INDEX "journals_by_date" ON "journals" USING btree ("business_id","date","at");--> statement-breakpoint
 CREATE UNIQUE INDEX "journals_reversed_once" ON "journals" USING btree ("business_id","reversal_of") WHERE reversal_of is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "members_by_user" ON "members" USING btree ("business_id","user_id");--> statement-breakpoint
+CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("business_id","user_id","at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread" ON "notifications" USING btree ("business_id","user_id","at","id") WHERE read_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "sales_by_number" ON "sales" USING btree ("business_id","branch_id","number");--> statement-breakpoint
 CREATE INDEX "sales_by_time" ON "sales" USING btree ("business_id","date","at","number");--> statement-breakpoint
 CREATE INDEX "sales_by_reference" ON "sales" USING btree ("business_id","reference");--> statement-breakpoint
@@ -446,6 +485,9 @@ CREATE POLICY "own_business" ON "journal_lines" AS PERMISSIVE FOR ALL TO public 
 CREATE POLICY "own_business" ON "journals" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "members" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "roles" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "digests" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "inbox_preferences" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "notifications" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "sale_exceptions" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "sale_lines" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "sales" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint

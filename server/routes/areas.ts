@@ -6,6 +6,7 @@ export * from './customers';
 export * from './dashboard';
 export * from './items';
 export * from './members';
+export * from './notifications';
 export * from './sales';
 export * from './stock';
 export * from './system';

@@ -6,5 +6,6 @@ export * from './customers';
 export * from './items';
 export * from './journals';
 export * from './members';
+export * from './notifications';
 export * from './sales';
 export * from './stock';

@@ -1,8 +1,10 @@
 import { dec, sum } from '@erp/core/money';
 import { credit, debit } from '@erp/core/rules/postings';
+import { movesStock } from '@erp/core/permissions';
 import type { NewTransfer, Transfer } from '@erp/core/schemas/stock';
 import { transfers } from '../../db/schema';
 import { postJournal } from '../journals/post';
+import { notify, someNames } from '../notifications/notify';
 import { findOpenBranch, requireOpenBranch } from '../shared/access';
 import { money } from '../shared/amounts';
 import type { Context } from '../shared/context';
@@ -50,5 +52,18 @@ export async function transferStock(ctx: Context, input: NewTransfer): Promise<T
     { id, source: 'transfer', sourceId: id, memo: `${source.name} – ${destination.name}` },
     [debit('inventory', value, toBranchId), credit('inventory', value, fromBranchId)],
   );
+  await notify(ctx, [
+    {
+      kind: 'transfer_received',
+      to: { anyOf: movesStock, branchId: toBranchId },
+      except: [ctx.member.userId],
+      values: {
+        from: source.name,
+        to: destination.name,
+        items: someNames(lines.map(({ name, qty }) => `${name} × ${qty}`)),
+      },
+      link: `/stock/transfers/${id}`,
+    },
+  ]);
   return { ...transfer, byName: ctx.member.name };
 }

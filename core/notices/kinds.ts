@@ -1,0 +1,20 @@
+import * as areas from './areas';
+import { fillIn } from './wording';
+import type { Language, NoticeFormats, NoticeText, NoticeTexts, NoticeValues } from './wording';
+
+type Areas = typeof areas;
+export type NoticeKind = { [Area in keyof Areas]: keyof Areas[Area] }[keyof Areas];
+
+export const noticeTexts: NoticeTexts = Object.fromEntries(
+  Object.values<NoticeTexts>(areas).flatMap((texts) => Object.entries(texts)),
+);
+
+/** A notice in words. A kind from a newer server shows as its name. */
+export function wordNotice(
+  { kind, values }: { kind: string; values: NoticeValues },
+  language: Language,
+  formats?: NoticeFormats,
+): NoticeText {
+  const { title, body } = noticeTexts[kind]?.[language] ?? { title: kind, body: '' };
+  return { title: fillIn(title, values, formats), body: fillIn(body, values, formats) };
+}
