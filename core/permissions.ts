@@ -46,3 +46,7 @@ export const seesSales = [
   'reports.view',
   'acct.post',
 ] as const;
+export const keepsStaff = ['hr.staff', 'hr.payroll'] as const;
+export const seesSalaries = ['hr.salary', 'hr.payroll'] as const;
+export const seesLoans = ['loans.manage', 'loans.approve'] as const;
+export const seesStaff = [...keepsStaff, ...seesLoans, 'hr.salary', 'hr.review'] as const;

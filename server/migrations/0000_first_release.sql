@@ -143,6 +143,59 @@ CREATE TABLE "customers" (
 );
 --> statement-breakpoint
 ALTER TABLE "customers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "attendance" (
+	"business_id" uuid NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	CONSTRAINT "attendance_business_id_employee_id_date_pk" PRIMARY KEY("business_id","employee_id","date")
+);
+--> statement-breakpoint
+ALTER TABLE "attendance" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "bonuses" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"amount" numeric NOT NULL,
+	"reason" text,
+	"at" timestamp with time zone NOT NULL,
+	"by" uuid NOT NULL,
+	CONSTRAINT "bonuses_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "bonuses" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "employees" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"user_id" uuid,
+	"job_title" text,
+	"manager_id" uuid,
+	"hire_date" date,
+	"leave_date" date,
+	"active" boolean DEFAULT true NOT NULL,
+	"search_text" text NOT NULL,
+	CONSTRAINT "employees_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "employees" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "salaries" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"position" integer NOT NULL,
+	"salary" numeric NOT NULL,
+	"reason" text,
+	"at" timestamp with time zone NOT NULL,
+	"by" uuid NOT NULL,
+	CONSTRAINT "salaries_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "salaries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "deleted_items" (
 	"business_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -268,6 +321,18 @@ CREATE TABLE "notifications" (
 );
 --> statement-breakpoint
 ALTER TABLE "notifications" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "payroll_runs" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"status" text NOT NULL,
+	"working_days" integer NOT NULL,
+	"date" date,
+	"approved_at" timestamp with time zone,
+	CONSTRAINT "payroll_runs_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "payroll_runs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "sale_exceptions" (
 	"business_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -433,6 +498,10 @@ ALTER TABLE "user_businesses" ADD CONSTRAINT "user_businesses_user_id_users_id_f
 ALTER TABLE "user_businesses" ADD CONSTRAINT "user_businesses_member_of_businesses_id_fk" FOREIGN KEY ("member_of") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_last_business_id_businesses_id_fk" FOREIGN KEY ("last_business_id") REFERENCES "public"."businesses"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "branches" ADD CONSTRAINT "branches_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance" ADD CONSTRAINT "attendance_business_id_employee_id_employees_business_id_id_fk" FOREIGN KEY ("business_id","employee_id") REFERENCES "public"."employees"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bonuses" ADD CONSTRAINT "bonuses_business_id_employee_id_employees_business_id_id_fk" FOREIGN KEY ("business_id","employee_id") REFERENCES "public"."employees"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "employees" ADD CONSTRAINT "employees_business_id_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "salaries" ADD CONSTRAINT "salaries_business_id_employee_id_employees_business_id_id_fk" FOREIGN KEY ("business_id","employee_id") REFERENCES "public"."employees"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "journal_lines" ADD CONSTRAINT "journal_lines_business_id_journal_id_journals_business_id_id_fk" FOREIGN KEY ("business_id","journal_id") REFERENCES "public"."journals"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_business_id_role_id_roles_business_id_id_fk" FOREIGN KEY ("business_id","role_id") REFERENCES "public"."roles"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sale_exceptions" ADD CONSTRAINT "sale_exceptions_business_id_sale_id_sales_business_id_id_fk" FOREIGN KEY ("business_id","sale_id") REFERENCES "public"."sales"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -450,6 +519,12 @@ ALTER TABLE "transfers" ADD CONSTRAINT "transfers_business_id_to_branch_id_branc
 CREATE UNIQUE INDEX "accounts_by_code" ON "accounts" USING btree ("business_id","code");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "customers_by_name" ON "customers" USING btree ("business_id","search_text","id");--> statement-breakpoint
+CREATE INDEX "attendance_by_date" ON "attendance" USING btree ("business_id","date","employee_id");--> statement-breakpoint
+CREATE INDEX "bonuses_by_employee" ON "bonuses" USING btree ("business_id","employee_id","month");--> statement-breakpoint
+CREATE UNIQUE INDEX "employees_by_user" ON "employees" USING btree ("business_id","user_id");--> statement-breakpoint
+CREATE INDEX "employees_by_name" ON "employees" USING btree ("business_id","search_text","id");--> statement-breakpoint
+CREATE INDEX "employees_by_manager" ON "employees" USING btree ("business_id","manager_id");--> statement-breakpoint
+CREATE INDEX "salaries_by_employee" ON "salaries" USING btree ("business_id","employee_id","month","position");--> statement-breakpoint
 CREATE UNIQUE INDEX "items_by_sku" ON "items" USING btree ("business_id","sku_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "items_by_barcode" ON "items" USING btree ("business_id","barcode_key") WHERE barcode_key is not null;--> statement-breakpoint
 CREATE INDEX "items_by_name" ON "items" USING btree ("business_id","search_text","id");--> statement-breakpoint
@@ -461,6 +536,7 @@ CREATE UNIQUE INDEX "journals_reversed_once" ON "journals" USING btree ("busines
 CREATE UNIQUE INDEX "members_by_user" ON "members" USING btree ("business_id","user_id");--> statement-breakpoint
 CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("business_id","user_id","at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("business_id","user_id","at","id") WHERE read_at is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "payroll_runs_by_month" ON "payroll_runs" USING btree ("business_id","month");--> statement-breakpoint
 CREATE UNIQUE INDEX "sales_by_number" ON "sales" USING btree ("business_id","branch_id","number");--> statement-breakpoint
 CREATE INDEX "sales_by_time" ON "sales" USING btree ("business_id","date","at","number");--> statement-breakpoint
 CREATE INDEX "sales_by_reference" ON "sales" USING btree ("business_id","reference");--> statement-breakpoint
@@ -479,6 +555,10 @@ CREATE POLICY "own_business" ON "requests" AS PERMISSIVE FOR ALL TO public USING
 CREATE POLICY "own_business" ON "branches" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "businesses" AS PERMISSIVE FOR ALL TO public USING (id = coalesce(nullif(current_setting('app.business_id', true), '')::uuid, id));--> statement-breakpoint
 CREATE POLICY "own_business" ON "customers" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "attendance" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "bonuses" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "employees" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "salaries" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "deleted_items" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "items" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "journal_lines" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
@@ -488,6 +568,7 @@ CREATE POLICY "own_business" ON "roles" AS PERMISSIVE FOR ALL TO public USING (b
 CREATE POLICY "own_business" ON "digests" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "inbox_preferences" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "notifications" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "payroll_runs" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "sale_exceptions" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "sale_lines" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "sales" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint

@@ -4,6 +4,7 @@ export * from './business';
 export * from './catalogue';
 export * from './customers';
 export * from './dashboard';
+export * from './employees';
 export * from './items';
 export * from './members';
 export * from './notifications';
