@@ -1,0 +1,4 @@
+export { expect } from '@playwright/test';
+export * from './browser';
+export * from './fixtures';
+export * from './steps';
