@@ -96,6 +96,7 @@ export const sale = z.object({
   payment: z.enum(payments),
   cashAmount: decimal,
   cardAmount: decimal,
+  cardRefunded: decimal,
   tendered: decimal.nullable(),
   dueDate: day.nullable(),
   /** All that is no longer owed: paid, cancelled by a return, or written off. */

@@ -388,6 +388,7 @@ CREATE TABLE "sales" (
 	"payment" text NOT NULL,
 	"cash_amount" numeric NOT NULL,
 	"card_amount" numeric NOT NULL,
+	"card_refunded" numeric DEFAULT '0' NOT NULL,
 	"tendered" numeric,
 	"due_date" date,
 	"paid_amount" numeric NOT NULL,
@@ -490,6 +491,60 @@ CREATE TABLE "transfers" (
 );
 --> statement-breakpoint
 ALTER TABLE "transfers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "returns" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"sale_id" uuid NOT NULL,
+	"sale_number" integer,
+	"branch_id" uuid NOT NULL,
+	"shift_id" uuid,
+	"lines" jsonb NOT NULL,
+	"amount" numeric NOT NULL,
+	"tax" numeric NOT NULL,
+	"debt_cancelled" numeric NOT NULL,
+	"write_off_cancelled" numeric NOT NULL,
+	"cash_amount" numeric NOT NULL,
+	"card_amount" numeric NOT NULL,
+	"reason" text,
+	"reversal_reason" text,
+	"at" timestamp with time zone NOT NULL,
+	"date" date NOT NULL,
+	"by" uuid NOT NULL,
+	CONSTRAINT "returns_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "returns" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "drawer_moves" (
+	"business_id" uuid NOT NULL,
+	"shift_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"amount" numeric NOT NULL,
+	"note" text,
+	"at" timestamp with time zone NOT NULL,
+	"by" uuid NOT NULL,
+	CONSTRAINT "drawer_moves_business_id_shift_id_id_pk" PRIMARY KEY("business_id","shift_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "drawer_moves" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "shifts" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"opening_float" numeric NOT NULL,
+	"opened_at" timestamp with time zone NOT NULL,
+	"opened_by" uuid NOT NULL,
+	"closed_at" timestamp with time zone,
+	"closed_on" date,
+	"closed_by" uuid,
+	"counted" numeric,
+	"difference" numeric,
+	"note" text,
+	CONSTRAINT "shifts_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "shifts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "account_days" ADD CONSTRAINT "account_days_business_id_account_id_accounts_business_id_id_fk" FOREIGN KEY ("business_id","account_id") REFERENCES "public"."accounts"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_business_id_parent_id_accounts_business_id_id_fk" FOREIGN KEY ("business_id","parent_id") REFERENCES "public"."accounts"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -516,6 +571,11 @@ ALTER TABLE "stock_receipt_lines" ADD CONSTRAINT "stock_receipt_lines_business_i
 ALTER TABLE "stock_receipts" ADD CONSTRAINT "stock_receipts_business_id_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_business_id_from_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","from_branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_business_id_to_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","to_branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "returns" ADD CONSTRAINT "returns_business_id_sale_id_sales_business_id_id_fk" FOREIGN KEY ("business_id","sale_id") REFERENCES "public"."sales"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "returns" ADD CONSTRAINT "returns_business_id_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "returns" ADD CONSTRAINT "returns_business_id_shift_id_shifts_business_id_id_fk" FOREIGN KEY ("business_id","shift_id") REFERENCES "public"."shifts"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drawer_moves" ADD CONSTRAINT "drawer_moves_business_id_shift_id_shifts_business_id_id_fk" FOREIGN KEY ("business_id","shift_id") REFERENCES "public"."shifts"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_business_id_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "accounts_by_code" ON "accounts" USING btree ("business_id","code");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "customers_by_name" ON "customers" USING btree ("business_id","search_text","id");--> statement-breakpoint
@@ -546,6 +606,11 @@ CREATE INDEX "sales_owed" ON "sales" USING btree ("business_id","customer_id","d
 CREATE INDEX "stock_moves_by_item" ON "stock_moves" USING btree ("business_id","item_id","at","id");--> statement-breakpoint
 CREATE INDEX "stock_receipts_by_time" ON "stock_receipts" USING btree ("business_id","at","id");--> statement-breakpoint
 CREATE INDEX "transfers_by_time" ON "transfers" USING btree ("business_id","at","id");--> statement-breakpoint
+CREATE INDEX "returns_by_sale" ON "returns" USING btree ("business_id","sale_id");--> statement-breakpoint
+CREATE INDEX "returns_by_time" ON "returns" USING btree ("business_id","date","at");--> statement-breakpoint
+CREATE INDEX "returns_by_shift" ON "returns" USING btree ("business_id","shift_id") WHERE shift_id is not null;--> statement-breakpoint
+CREATE INDEX "shifts_by_opening" ON "shifts" USING btree ("business_id","opened_at");--> statement-breakpoint
+CREATE INDEX "shifts_by_closing" ON "shifts" USING btree ("business_id","closed_on");--> statement-breakpoint
 CREATE POLICY "own_business" ON "account_days" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "accounts" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "cost_centers" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
@@ -577,4 +642,7 @@ CREATE POLICY "own_business" ON "stock_levels" AS PERMISSIVE FOR ALL TO public U
 CREATE POLICY "own_business" ON "stock_moves" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "stock_receipt_lines" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "stock_receipts" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
-CREATE POLICY "own_business" ON "transfers" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);
+CREATE POLICY "own_business" ON "transfers" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "returns" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "drawer_moves" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "shifts" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);

@@ -11,3 +11,5 @@ export * from './notifications';
 export * from './sales';
 export * from './stock';
 export * from './system';
+export * from './returns';
+export * from './shifts';

@@ -13,6 +13,7 @@ const nameOf = ({ method, path }) => `${method} ${path}`;
 
 /** The routes that may name a branch to a member of another. */
 const SHOWS_OTHER_BRANCHES = [
+  /^GET \/returns\/sale$/,
   /^GET \/(me|branches|members|stock|catalogue\/levels)(\/:id)?$/,
   /^(GET|PATCH) \/items(\/:id)?$/,
 ];

@@ -1,3 +1,4 @@
 export * from './journals';
 export * from './sales';
 export * from './stock';
+export * from './returns';

@@ -11,3 +11,5 @@ export * from './notifications';
 export * from './payroll';
 export * from './sales';
 export * from './stock';
+export * from './returns';
+export * from './shifts';

@@ -32,6 +32,7 @@ export const sales = businessTable(
     payment: text().$type<Sale['payment']>().notNull(),
     cashAmount: numeric().notNull(),
     cardAmount: numeric().notNull(),
+    cardRefunded: numeric().notNull().default('0'),
     tendered: numeric(),
     dueDate: date(),
     paidAmount: numeric().notNull(),

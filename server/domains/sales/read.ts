@@ -38,9 +38,9 @@ async function withLines(ctx: Context, found: Awaited<ReturnType<typeof selectSa
 export type StoredSale = Awaited<ReturnType<typeof withLines>>[number];
 
 /** A sale of any branch: the caller decides who may see it. */
-export async function findSale(ctx: Context, which: SQL, field?: string): Promise<StoredSale> {
+export async function findSale(ctx: Context, which: SQL): Promise<StoredSale> {
   const found = await selectSales(ctx).where(own(ctx, sales, which));
-  if (found.length === 0) throw notFound('Sale', field);
+  if (found.length === 0) throw notFound('Sale');
   return only(
     await withLines(
       ctx,
@@ -48,6 +48,9 @@ export async function findSale(ctx: Context, which: SQL, field?: string): Promis
     ),
   );
 }
+
+export const findSaleByReference = (ctx: Context, reference: string) =>
+  findSale(ctx, eq(sales.reference, readSaleReference(reference)));
 
 export async function getSale(ctx: Context, id: string) {
   const sale = await findSale(ctx, eq(sales.id, id));

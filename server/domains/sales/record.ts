@@ -13,6 +13,7 @@ import { requireOpenBranch } from '../shared/access';
 import { money } from '../shared/amounts';
 import type { Context } from '../shared/context';
 import { findRow, newId } from '../shared/rows';
+import { drawerOfSale } from '../shifts/drawer';
 import { holdStock } from '../stock/hold';
 import { moveStock } from '../stock/move';
 import { judgeSale } from './departures';
@@ -66,12 +67,13 @@ const amountColumns = (ctx: Context, { paid, ...priced }: PricedSale) => ({
   cashAmount: money(ctx, paid.cash),
   cardAmount: money(ctx, paid.card),
   paidAmount: money(ctx, paid.cash.plus(paid.card)),
+  cardRefunded: money(ctx, ZERO),
   writtenOff: money(ctx, ZERO),
   status: paid.credit.gt(ZERO) ? ('open' as const) : ('paid' as const),
 });
 
 export async function recordSale(ctx: Context, input: NewSale): Promise<Sale> {
-  const { id, branchId, payment, customerId = null, shiftId = null } = input;
+  const { id, branchId, payment, customerId = null } = input;
   requireOpenBranch(ctx, branchId);
   const { seller, at, date, queuedAt } = await originOf(ctx, input);
   const by = seller.userId;
@@ -90,6 +92,11 @@ export async function recordSale(ctx: Context, input: NewSale): Promise<Sale> {
   const number = (last?.number ?? 0) + 1;
   const priced = priceSale(ctx, stock, input);
   const departures = await judgeSale(ctx, seller, stock, input, priced);
+
+  const cash = priced.paid.cash;
+  const shiftId = input.shiftId
+    ? await drawerOfSale(ctx, input.shiftId, { branchId, at, cash })
+    : null;
 
   const lines = lineRows(ctx, id, priced);
   const sale: RowOf<typeof sales> = {
