@@ -1,7 +1,7 @@
 import { dec, ZERO } from '@erp/core/money';
 import { seesSales } from '@erp/core/permissions';
 import { salePostings } from '@erp/core/rules/sale-postings';
-import { saleReference } from '@erp/core/rules/sales';
+import { saleReference, saleStatus } from '@erp/core/rules/sales';
 import type { NewSale, Sale } from '@erp/core/schemas/sales';
 import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import { prepared } from '../../db/connection';
@@ -141,5 +141,11 @@ export async function recordSale(ctx: Context, input: NewSale): Promise<Sale> {
     salePostings({ ...priced, branchId, lines }, ctx.business.decimals),
   );
   announceSales(ctx, branchId);
-  return { ...sale, lines, customerName: customer?.name ?? null, sellerName: seller.name };
+  return {
+    ...sale,
+    status: saleStatus(sale, ctx.today),
+    lines,
+    customerName: customer?.name ?? null,
+    sellerName: seller.name,
+  };
 }
