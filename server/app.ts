@@ -1,27 +1,49 @@
+import compression from 'compression';
+import cors from 'cors';
 import express, { Router, type Express } from 'express';
 import { notFound } from './failure';
+import { callLog } from './http/call-log';
 import { errorHandler } from './http/errors';
+import { openApiDocument } from './http/openapi';
+import { securityHeaders } from './http/security-headers';
+import { webApp } from './http/web-app';
+import { webFolder } from './paths';
 import { routes } from './routes';
 import type { Services } from './services';
 
 const verbs = { GET: 'get', POST: 'post', PUT: 'put', PATCH: 'patch', DELETE: 'delete' } as const;
+const compress = compression({ threshold: '16kb', level: 3 });
 
 function apiRouter(services: Services): Router {
   const router = Router();
-  router.use(express.json({ limit: '2mb' }));
+  // Callers prove themselves with a token and never a cookie, so any origin may call.
+  router.use(cors({ exposedHeaders: 'Content-Disposition', maxAge: 7200 }));
+  router.use(callLog(services.log), express.json({ limit: '2mb' }));
+
+  let document: object | undefined;
+  router.get('/openapi.json', compress, (_request, response) => {
+    response.json((document ??= openApiDocument(routes.map(({ endpoint }) => endpoint))));
+  });
   for (const { endpoint, serve } of routes) {
-    router[verbs[endpoint.method]](endpoint.path, async (request, response) => {
+    const first = endpoint.method === 'GET' ? [compress] : [];
+    router[verbs[endpoint.method]](endpoint.path, ...first, async (request, response) => {
       response.setHeader('Cache-Control', 'no-store');
       const reply = await serve(services, { request, response });
       if (!endpoint.produces) response.json(reply);
     });
   }
-  router.use(() => {
+  return router.use(() => {
     throw notFound('Route');
   });
-  return router.use(errorHandler(services.log));
 }
 
 export function createApp(services: Services): Express {
-  return express().disable('etag').disable('x-powered-by').use('/api', apiRouter(services));
+  return express()
+    .disable('etag')
+    .disable('x-powered-by')
+    .set('trust proxy', services.settings.trustProxy)
+    .use(securityHeaders)
+    .use('/api', apiRouter(services))
+    .use(webApp(webFolder))
+    .use(errorHandler(services.log));
 }

@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 
 /** Waits until a file, or a folder's list of names, is on the disk. */
@@ -19,6 +20,28 @@ export function publishFolder(draft: string, destination: string) {
     syncPath(join(draft, name));
   }
   syncPath(draft);
+  const replaced = `${destination}.replaced-${Date.now()}`;
+  if (fs.existsSync(destination)) fs.renameSync(destination, replaced);
   fs.renameSync(draft, destination);
   syncPath(dirname(destination));
+  fs.rmSync(replaced, { recursive: true, force: true });
+}
+
+const locks = createRequire(import.meta.url)('fs-native-extensions') as {
+  tryLock(descriptor: number): boolean;
+  waitForLock(descriptor: number): Promise<void>;
+};
+
+/** Takes the operating system's lock, which ends with the process. Returns how to release it. */
+export function tryLock(file: string) {
+  const descriptor = fs.openSync(file, 'a+');
+  const release = () => fs.closeSync(descriptor);
+  if (locks.tryLock(descriptor)) return release;
+  release();
+}
+
+export async function waitForLock(file: string) {
+  const descriptor = fs.openSync(file, 'a+');
+  await locks.waitForLock(descriptor);
+  return () => fs.closeSync(descriptor);
 }

@@ -54,7 +54,7 @@ const variables = z.object({
   MAIL_FROM: z
     .string()
     .includes('@', 'an email address')
-    .optional()
+    .default('Cloud Retail ERP <no-reply@localhost>')
     .describe('The sender of emails'),
   SIGN_UP: oneOf('open', 'invited')
     .default('open')
@@ -121,3 +121,6 @@ export function readSettings(environment: NodeJS.ProcessEnv) {
 }
 
 export type Settings = ReturnType<typeof readSettings>;
+
+/** Where the data is. */
+export type Storage = Pick<Settings, 'dataDir' | 'databaseUrl'>;

@@ -37,12 +37,14 @@ function refuseEndlessLists(body: object) {
 
 const nothing = z.strictObject({});
 
+export function paramsOf({ path }: Endpoint) {
+  const names = path.match(/(?<=:)\w+/g) ?? [];
+  return z.object(Object.fromEntries(names.map((name) => [name, name === 'month' ? month : id])));
+}
+
 /** Makes the function that checks a request against its endpoint's schemas. */
 export function inputReader<E extends Endpoint>(endpoint: E) {
-  const names = endpoint.path.match(/(?<=:)\w+/g) ?? [];
-  const params = z.object(
-    Object.fromEntries(names.map((name) => [name, name === 'month' ? month : id])),
-  );
+  const params = paramsOf(endpoint);
 
   return (request: Request) => {
     const body = (request.body ?? {}) as object;

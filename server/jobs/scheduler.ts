@@ -1,10 +1,10 @@
 import { Cron } from 'croner';
 import { loggable } from '../http/errors';
 import type { Services } from '../services';
-import { jobs } from '.';
+import type { Job } from './job';
 
 /** Runs every job now and each minute. Returns the function that stops them after the current one. */
-export function startJobs(services: Services): () => Promise<void> {
+export function startJobs(services: Services, jobs: Job[]): () => Promise<void> {
   let round = Promise.resolve();
 
   async function runAll() {

@@ -6,7 +6,7 @@ import { OperatorError } from '../../operator-error';
 import { migrationsFolder } from '../../paths';
 import { enforceRowSecurity } from './row-security';
 
-const MIGRATION_LOCK = `hashtext('cloud-retail-erp migrations')`;
+export const MIGRATION_LOCK = `hashtext('cloud-retail-erp migrations')`;
 
 export const knownMigrations = () => readMigrationFiles({ migrationsFolder });
 

@@ -1,6 +1,7 @@
 export * from './accounts';
 export * from './activity';
 export * from './auth';
+export * from './backups';
 export * from './business';
 export * from './customers';
 export * from './employees';

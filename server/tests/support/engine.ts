@@ -5,12 +5,13 @@ import { fileURLToPath } from 'node:url';
 import { PGlite } from '@electric-sql/pglite';
 import { DATA_FORMAT } from '../../db/engines/data-directory';
 import { withConnection } from '../../db/engines/driver';
+import { startParams } from '../../db/engines/durable-pglite';
 import { engineOver, migratePglite } from '../../db/engines/embedded';
 import type { Engine } from '../../db/engines/engine';
 import { knownMigrations } from '../../db/engines/migrate';
 import { openPostgres } from '../../db/engines/postgres';
 
-const startParams = [...PGlite.defaultStartParams, '-c', 'shared_buffers=16MB'];
+const small = { startParams: startParams('shared_buffers=16MB') };
 
 /** The PostgreSQL server that this run tests against, if it does. */
 export const testServerUrl =
@@ -22,7 +23,7 @@ async function template() {
   const key = createHash('sha256').update(hashes.join()).digest('hex').slice(0, 16);
   const file = fileURLToPath(new URL(`../../../.cache/${DATA_FORMAT}-${key}.tar`, import.meta.url));
   if (!fs.existsSync(file)) {
-    const pglite = await PGlite.create({ startParams });
+    const pglite = await PGlite.create(small);
     await migratePglite(pglite);
     await pglite.exec('checkpoint');
     const archive = await pglite.dumpDataDir('none');
@@ -36,7 +37,7 @@ async function template() {
 }
 
 export async function openInMemory(): Promise<Engine> {
-  const pglite = await PGlite.create({ loadDataDir: await template(), startParams });
+  const pglite = await PGlite.create({ loadDataDir: await template(), ...small });
   await migratePglite(pglite);
   return engineOver(pglite);
 }

@@ -1,0 +1,4 @@
+import { answerParent } from '../child-process';
+import { backUp } from './back-up';
+
+answerParent(backUp);
