@@ -1,0 +1,2 @@
+export * from './ScanDialog';
+export * from './Viewfinder';
