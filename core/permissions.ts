@@ -43,6 +43,7 @@ export const seesSales = [
   'pos.return',
   'pos.void',
   'debts.collect',
+  'debts.writeoff',
   'reports.view',
   'acct.post',
 ] as const;
@@ -50,3 +51,7 @@ export const keepsStaff = ['hr.staff', 'hr.payroll'] as const;
 export const seesSalaries = ['hr.salary', 'hr.payroll'] as const;
 export const seesLoans = ['loans.manage', 'loans.approve'] as const;
 export const seesStaff = [...keepsStaff, ...seesLoans, 'hr.salary', 'hr.review'] as const;
+export const seesReports = ['reports.view', 'acct.post'] as const;
+export const seesDebts = [...seesReports, 'debts.collect', 'debts.writeoff'] as const;
+// Whoever keeps the books reads the expense accounts, and so knows the profit.
+export const seesProfit = ['cost.view', 'acct.post'] as const;

@@ -1,1 +1,2 @@
+export * from './debts';
 export * from './stock';

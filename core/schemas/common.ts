@@ -52,6 +52,8 @@ export const month = z
 interface DecimalLimits {
   places: number;
   positive?: boolean;
+  /** May be below zero. */
+  signed?: boolean;
   max?: string;
 }
 
@@ -60,15 +62,16 @@ const numberFaults = {
   ambiguous_number: 'The comma could mark thousands or decimals: leave it out, or use a dot',
 };
 
-function readDecimal(typed: string, { places, positive, max = '999999999999' }: DecimalLimits) {
+function readDecimal(typed: string, limits: DecimalLimits) {
+  const { places, positive, signed, max = '999999999999' } = limits;
   const read = readTypedNumber(typed);
   if ('fault' in read) return problem(read.fault, numberFaults[read.fault]);
   const value = dec(read.value);
   if (positive && value.lte(0)) return problem('not_positive', 'Must be more than 0');
-  if (value.lt(0)) return problem('negative', 'Cannot be below 0');
-  if (value.gt(max)) return problem('too_large', `Cannot be above ${max}`, { max });
+  if (!signed && value.lt(0)) return problem('negative', 'Cannot be below 0');
+  if (value.abs().gt(max)) return problem('too_large', `Cannot be above ${max}`, { max });
   if (!value.round(places).eq(value)) return tooManyDecimals(places);
-  return value.abs().toFixed();
+  return value.eq(0) ? '0' : value.toFixed();
 }
 
 export const tooManyDecimals = (places: number) =>

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { seesSales } from '../permissions';
+import { seesDebts, seesSales } from '../permissions';
 import { decimal, guarded, id } from './common';
+import { earnings } from './reports';
 
 /** Without a branch, all of the caller's. */
 export const dashboardQuery = z.strictObject({ branchId: id.optional() });
@@ -9,6 +10,9 @@ export type DashboardQuery = z.output<typeof dashboardQuery>;
 export const dashboard = z.object({
   /** With tax, less today's returns and voids. */
   todaySales: guarded(z.object({ total: decimal, count: z.int() }), ...seesSales),
+  overdueDebts: guarded(z.object({ total: decimal, count: z.int() }), ...seesDebts),
+  /** This calendar month's, for those who may see both reports and profit. */
+  monthProfit: earnings.optional(),
   /** What a new business does next; null after its first sale. */
   nextStep: z.enum(['add_item', 'receive_stock', 'sell']).nullable(),
 });

@@ -150,6 +150,45 @@ CREATE TABLE "customers" (
 );
 --> statement-breakpoint
 ALTER TABLE "customers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "debt_allocations" (
+	"business_id" uuid NOT NULL,
+	"payment_id" uuid NOT NULL,
+	"sale_id" uuid NOT NULL,
+	"amount" numeric NOT NULL,
+	CONSTRAINT "debt_allocations_business_id_payment_id_sale_id_pk" PRIMARY KEY("business_id","payment_id","sale_id")
+);
+--> statement-breakpoint
+ALTER TABLE "debt_allocations" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "debt_payments" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"sale_id" uuid,
+	"branch_id" uuid NOT NULL,
+	"shift_id" uuid,
+	"method" text NOT NULL,
+	"amount" numeric NOT NULL,
+	"reason" text,
+	"at" timestamp with time zone NOT NULL,
+	"date" date NOT NULL,
+	"by" uuid NOT NULL,
+	"reversed_at" timestamp with time zone,
+	"reversed_by" uuid,
+	"reversal_reason" text,
+	CONSTRAINT "debt_payments_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "debt_payments" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "reminders" (
+	"business_id" uuid NOT NULL,
+	"sale_id" uuid NOT NULL,
+	"stage" text NOT NULL,
+	"due_date" date NOT NULL,
+	"sent_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "reminders_business_id_sale_id_stage_pk" PRIMARY KEY("business_id","sale_id","stage")
+);
+--> statement-breakpoint
+ALTER TABLE "reminders" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "attendance" (
 	"business_id" uuid NOT NULL,
 	"employee_id" uuid NOT NULL,
@@ -237,6 +276,19 @@ CREATE TABLE "items" (
 );
 --> statement-breakpoint
 ALTER TABLE "items" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "draft_lines" (
+	"business_id" uuid NOT NULL,
+	"journal_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"account_id" uuid NOT NULL,
+	"branch_id" uuid,
+	"cost_center_id" uuid,
+	"debit" numeric NOT NULL,
+	"credit" numeric NOT NULL,
+	CONSTRAINT "draft_lines_business_id_journal_id_position_pk" PRIMARY KEY("business_id","journal_id","position")
+);
+--> statement-breakpoint
+ALTER TABLE "draft_lines" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "journal_lines" (
 	"business_id" uuid NOT NULL,
 	"journal_id" uuid NOT NULL,
@@ -340,6 +392,63 @@ CREATE TABLE "payroll_runs" (
 );
 --> statement-breakpoint
 ALTER TABLE "payroll_runs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "count_lines" (
+	"business_id" uuid NOT NULL,
+	"reconciliation_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"system_qty" numeric NOT NULL,
+	"counted_qty" numeric NOT NULL,
+	"explained_qty" numeric NOT NULL,
+	"reason" text,
+	"cost" numeric NOT NULL,
+	"counted_at" timestamp with time zone NOT NULL,
+	"posted_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "count_lines_business_id_reconciliation_id_item_id_pk" PRIMARY KEY("business_id","reconciliation_id","item_id")
+);
+--> statement-breakpoint
+ALTER TABLE "count_lines" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "reconciliations" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"note" text,
+	"line_count" integer NOT NULL,
+	"loss" numeric NOT NULL,
+	"gain" numeric NOT NULL,
+	"journal_id" uuid,
+	"at" timestamp with time zone NOT NULL,
+	"date" date NOT NULL,
+	"by" uuid NOT NULL,
+	CONSTRAINT "reconciliations_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "reconciliations" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "returns" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"sale_id" uuid NOT NULL,
+	"sale_number" integer,
+	"branch_id" uuid NOT NULL,
+	"shift_id" uuid,
+	"lines" jsonb NOT NULL,
+	"amount" numeric NOT NULL,
+	"tax" numeric NOT NULL,
+	"debt_cancelled" numeric NOT NULL,
+	"write_off_cancelled" numeric NOT NULL,
+	"cash_amount" numeric NOT NULL,
+	"card_amount" numeric NOT NULL,
+	"reason" text,
+	"reversal_reason" text,
+	"at" timestamp with time zone NOT NULL,
+	"date" date NOT NULL,
+	"by" uuid NOT NULL,
+	CONSTRAINT "returns_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "returns" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "sale_exceptions" (
 	"business_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -428,6 +537,36 @@ CREATE TABLE "seller_days" (
 );
 --> statement-breakpoint
 ALTER TABLE "seller_days" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "drawer_moves" (
+	"business_id" uuid NOT NULL,
+	"shift_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"amount" numeric NOT NULL,
+	"note" text,
+	"at" timestamp with time zone NOT NULL,
+	"by" uuid NOT NULL,
+	CONSTRAINT "drawer_moves_business_id_shift_id_id_pk" PRIMARY KEY("business_id","shift_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "drawer_moves" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "shifts" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"opening_float" numeric NOT NULL,
+	"opened_at" timestamp with time zone NOT NULL,
+	"opened_by" uuid NOT NULL,
+	"closed_at" timestamp with time zone,
+	"closed_on" date,
+	"closed_by" uuid,
+	"counted" numeric,
+	"difference" numeric,
+	"note" text,
+	CONSTRAINT "shifts_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "shifts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "stock_levels" (
 	"business_id" uuid NOT NULL,
 	"item_id" uuid NOT NULL,
@@ -498,60 +637,6 @@ CREATE TABLE "transfers" (
 );
 --> statement-breakpoint
 ALTER TABLE "transfers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
-CREATE TABLE "returns" (
-	"business_id" uuid NOT NULL,
-	"id" uuid NOT NULL,
-	"kind" text NOT NULL,
-	"sale_id" uuid NOT NULL,
-	"sale_number" integer,
-	"branch_id" uuid NOT NULL,
-	"shift_id" uuid,
-	"lines" jsonb NOT NULL,
-	"amount" numeric NOT NULL,
-	"tax" numeric NOT NULL,
-	"debt_cancelled" numeric NOT NULL,
-	"write_off_cancelled" numeric NOT NULL,
-	"cash_amount" numeric NOT NULL,
-	"card_amount" numeric NOT NULL,
-	"reason" text,
-	"reversal_reason" text,
-	"at" timestamp with time zone NOT NULL,
-	"date" date NOT NULL,
-	"by" uuid NOT NULL,
-	CONSTRAINT "returns_business_id_id_pk" PRIMARY KEY("business_id","id")
-);
---> statement-breakpoint
-ALTER TABLE "returns" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
-CREATE TABLE "drawer_moves" (
-	"business_id" uuid NOT NULL,
-	"shift_id" uuid NOT NULL,
-	"id" uuid NOT NULL,
-	"reason" text NOT NULL,
-	"amount" numeric NOT NULL,
-	"note" text,
-	"at" timestamp with time zone NOT NULL,
-	"by" uuid NOT NULL,
-	CONSTRAINT "drawer_moves_business_id_shift_id_id_pk" PRIMARY KEY("business_id","shift_id","id")
-);
---> statement-breakpoint
-ALTER TABLE "drawer_moves" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
-CREATE TABLE "shifts" (
-	"business_id" uuid NOT NULL,
-	"id" uuid NOT NULL,
-	"branch_id" uuid NOT NULL,
-	"opening_float" numeric NOT NULL,
-	"opened_at" timestamp with time zone NOT NULL,
-	"opened_by" uuid NOT NULL,
-	"closed_at" timestamp with time zone,
-	"closed_on" date,
-	"closed_by" uuid,
-	"counted" numeric,
-	"difference" numeric,
-	"note" text,
-	CONSTRAINT "shifts_business_id_id_pk" PRIMARY KEY("business_id","id")
-);
---> statement-breakpoint
-ALTER TABLE "shifts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "account_days" ADD CONSTRAINT "account_days_business_id_account_id_accounts_business_id_id_fk" FOREIGN KEY ("business_id","account_id") REFERENCES "public"."accounts"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_business_id_parent_id_accounts_business_id_id_fk" FOREIGN KEY ("business_id","parent_id") REFERENCES "public"."accounts"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -560,17 +645,33 @@ ALTER TABLE "user_businesses" ADD CONSTRAINT "user_businesses_user_id_users_id_f
 ALTER TABLE "user_businesses" ADD CONSTRAINT "user_businesses_member_of_businesses_id_fk" FOREIGN KEY ("member_of") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_last_business_id_businesses_id_fk" FOREIGN KEY ("last_business_id") REFERENCES "public"."businesses"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "branches" ADD CONSTRAINT "branches_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "debt_allocations" ADD CONSTRAINT "debt_allocations_business_id_payment_id_debt_payments_business_id_id_fk" FOREIGN KEY ("business_id","payment_id") REFERENCES "public"."debt_payments"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "debt_allocations" ADD CONSTRAINT "debt_allocations_business_id_sale_id_sales_business_id_id_fk" FOREIGN KEY ("business_id","sale_id") REFERENCES "public"."sales"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "debt_payments" ADD CONSTRAINT "debt_payments_business_id_customer_id_customers_business_id_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "debt_payments" ADD CONSTRAINT "debt_payments_business_id_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminders" ADD CONSTRAINT "reminders_business_id_sale_id_sales_business_id_id_fk" FOREIGN KEY ("business_id","sale_id") REFERENCES "public"."sales"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_business_id_employee_id_employees_business_id_id_fk" FOREIGN KEY ("business_id","employee_id") REFERENCES "public"."employees"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bonuses" ADD CONSTRAINT "bonuses_business_id_employee_id_employees_business_id_id_fk" FOREIGN KEY ("business_id","employee_id") REFERENCES "public"."employees"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "employees" ADD CONSTRAINT "employees_business_id_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "salaries" ADD CONSTRAINT "salaries_business_id_employee_id_employees_business_id_id_fk" FOREIGN KEY ("business_id","employee_id") REFERENCES "public"."employees"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "draft_lines" ADD CONSTRAINT "draft_lines_business_id_journal_id_journals_business_id_id_fk" FOREIGN KEY ("business_id","journal_id") REFERENCES "public"."journals"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "draft_lines" ADD CONSTRAINT "draft_lines_business_id_account_id_accounts_business_id_id_fk" FOREIGN KEY ("business_id","account_id") REFERENCES "public"."accounts"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "draft_lines" ADD CONSTRAINT "draft_lines_business_id_cost_center_id_cost_centers_business_id_id_fk" FOREIGN KEY ("business_id","cost_center_id") REFERENCES "public"."cost_centers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "journal_lines" ADD CONSTRAINT "journal_lines_business_id_journal_id_journals_business_id_id_fk" FOREIGN KEY ("business_id","journal_id") REFERENCES "public"."journals"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_business_id_role_id_roles_business_id_id_fk" FOREIGN KEY ("business_id","role_id") REFERENCES "public"."roles"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "count_lines" ADD CONSTRAINT "count_lines_business_id_reconciliation_id_reconciliations_business_id_id_fk" FOREIGN KEY ("business_id","reconciliation_id") REFERENCES "public"."reconciliations"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "count_lines" ADD CONSTRAINT "count_lines_business_id_item_id_items_business_id_id_fk" FOREIGN KEY ("business_id","item_id") REFERENCES "public"."items"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reconciliations" ADD CONSTRAINT "reconciliations_business_id_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "returns" ADD CONSTRAINT "returns_business_id_sale_id_sales_business_id_id_fk" FOREIGN KEY ("business_id","sale_id") REFERENCES "public"."sales"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "returns" ADD CONSTRAINT "returns_business_id_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "returns" ADD CONSTRAINT "returns_business_id_shift_id_shifts_business_id_id_fk" FOREIGN KEY ("business_id","shift_id") REFERENCES "public"."shifts"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sale_exceptions" ADD CONSTRAINT "sale_exceptions_business_id_sale_id_sales_business_id_id_fk" FOREIGN KEY ("business_id","sale_id") REFERENCES "public"."sales"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sale_lines" ADD CONSTRAINT "sale_lines_business_id_sale_id_sales_business_id_id_fk" FOREIGN KEY ("business_id","sale_id") REFERENCES "public"."sales"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sale_lines" ADD CONSTRAINT "sale_lines_business_id_item_id_items_business_id_id_fk" FOREIGN KEY ("business_id","item_id") REFERENCES "public"."items"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sales" ADD CONSTRAINT "sales_business_id_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sales" ADD CONSTRAINT "sales_business_id_customer_id_customers_business_id_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drawer_moves" ADD CONSTRAINT "drawer_moves_business_id_shift_id_shifts_business_id_id_fk" FOREIGN KEY ("business_id","shift_id") REFERENCES "public"."shifts"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_business_id_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_business_id_item_id_items_business_id_id_fk" FOREIGN KEY ("business_id","item_id") REFERENCES "public"."items"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_business_id_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_moves" ADD CONSTRAINT "stock_moves_business_id_item_id_items_business_id_id_fk" FOREIGN KEY ("business_id","item_id") REFERENCES "public"."items"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -578,14 +679,12 @@ ALTER TABLE "stock_receipt_lines" ADD CONSTRAINT "stock_receipt_lines_business_i
 ALTER TABLE "stock_receipts" ADD CONSTRAINT "stock_receipts_business_id_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_business_id_from_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","from_branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_business_id_to_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","to_branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "returns" ADD CONSTRAINT "returns_business_id_sale_id_sales_business_id_id_fk" FOREIGN KEY ("business_id","sale_id") REFERENCES "public"."sales"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "returns" ADD CONSTRAINT "returns_business_id_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "returns" ADD CONSTRAINT "returns_business_id_shift_id_shifts_business_id_id_fk" FOREIGN KEY ("business_id","shift_id") REFERENCES "public"."shifts"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "drawer_moves" ADD CONSTRAINT "drawer_moves_business_id_shift_id_shifts_business_id_id_fk" FOREIGN KEY ("business_id","shift_id") REFERENCES "public"."shifts"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "shifts" ADD CONSTRAINT "shifts_business_id_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "accounts_by_code" ON "accounts" USING btree ("business_id","code");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "customers_by_name" ON "customers" USING btree ("business_id","search_text","id");--> statement-breakpoint
+CREATE INDEX "debt_payments_by_time" ON "debt_payments" USING btree ("business_id","at","id");--> statement-breakpoint
+CREATE INDEX "debt_payments_by_customer" ON "debt_payments" USING btree ("business_id","customer_id","at","id");--> statement-breakpoint
+CREATE INDEX "debt_payments_by_shift" ON "debt_payments" USING btree ("business_id","shift_id");--> statement-breakpoint
 CREATE INDEX "attendance_by_date" ON "attendance" USING btree ("business_id","date","employee_id");--> statement-breakpoint
 CREATE INDEX "bonuses_by_employee" ON "bonuses" USING btree ("business_id","employee_id","month");--> statement-breakpoint
 CREATE UNIQUE INDEX "employees_by_user" ON "employees" USING btree ("business_id","user_id");--> statement-breakpoint
@@ -599,25 +698,29 @@ CREATE INDEX "items_by_change" ON "items" USING btree ("business_id","changed_at
 CREATE INDEX "journal_lines_by_account" ON "journal_lines" USING btree ("business_id","account_id","date","at");--> statement-breakpoint
 CREATE INDEX "journal_lines_by_cost_center" ON "journal_lines" USING btree ("business_id","cost_center_id","date") WHERE cost_center_id is not null;--> statement-breakpoint
 CREATE INDEX "journals_by_date" ON "journals" USING btree ("business_id","date","at");--> statement-breakpoint
+CREATE INDEX "journals_made_by_hand" ON "journals" USING btree ("business_id","date","at") WHERE source = 'manual';--> statement-breakpoint
 CREATE UNIQUE INDEX "journals_reversed_once" ON "journals" USING btree ("business_id","reversal_of") WHERE reversal_of is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "members_by_user" ON "members" USING btree ("business_id","user_id");--> statement-breakpoint
 CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("business_id","user_id","at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("business_id","user_id","at","id") WHERE read_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "payroll_runs_by_month" ON "payroll_runs" USING btree ("business_id","month");--> statement-breakpoint
+CREATE INDEX "count_lines_by_item" ON "count_lines" USING btree ("business_id","item_id","branch_id","counted_at");--> statement-breakpoint
+CREATE INDEX "reconciliations_by_time" ON "reconciliations" USING btree ("business_id","at","id");--> statement-breakpoint
+CREATE INDEX "returns_by_sale" ON "returns" USING btree ("business_id","sale_id");--> statement-breakpoint
+CREATE INDEX "returns_by_time" ON "returns" USING btree ("business_id","date","at");--> statement-breakpoint
+CREATE INDEX "returns_by_shift" ON "returns" USING btree ("business_id","shift_id") WHERE shift_id is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "sales_by_number" ON "sales" USING btree ("business_id","branch_id","number");--> statement-breakpoint
 CREATE INDEX "sales_by_time" ON "sales" USING btree ("business_id","date","at","number");--> statement-breakpoint
 CREATE INDEX "sales_by_reference" ON "sales" USING btree ("business_id","reference");--> statement-breakpoint
 CREATE INDEX "sales_by_customer" ON "sales" USING btree ("business_id","customer_id","at") WHERE customer_id is not null;--> statement-breakpoint
 CREATE INDEX "sales_by_shift" ON "sales" USING btree ("business_id","shift_id") WHERE shift_id is not null;--> statement-breakpoint
 CREATE INDEX "sales_owed" ON "sales" USING btree ("business_id","customer_id","due_date") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "sales_falling_due" ON "sales" USING btree ("business_id","due_date","branch_id","total","paid_amount") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "shifts_by_opening" ON "shifts" USING btree ("business_id","opened_at");--> statement-breakpoint
+CREATE INDEX "shifts_by_closing" ON "shifts" USING btree ("business_id","closed_on");--> statement-breakpoint
 CREATE INDEX "stock_moves_by_item" ON "stock_moves" USING btree ("business_id","item_id","at","id");--> statement-breakpoint
 CREATE INDEX "stock_receipts_by_time" ON "stock_receipts" USING btree ("business_id","at","id");--> statement-breakpoint
 CREATE INDEX "transfers_by_time" ON "transfers" USING btree ("business_id","at","id");--> statement-breakpoint
-CREATE INDEX "returns_by_sale" ON "returns" USING btree ("business_id","sale_id");--> statement-breakpoint
-CREATE INDEX "returns_by_time" ON "returns" USING btree ("business_id","date","at");--> statement-breakpoint
-CREATE INDEX "returns_by_shift" ON "returns" USING btree ("business_id","shift_id") WHERE shift_id is not null;--> statement-breakpoint
-CREATE INDEX "shifts_by_opening" ON "shifts" USING btree ("business_id","opened_at");--> statement-breakpoint
-CREATE INDEX "shifts_by_closing" ON "shifts" USING btree ("business_id","closed_on");--> statement-breakpoint
 CREATE POLICY "own_business" ON "account_days" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "accounts" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "cost_centers" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
@@ -627,12 +730,16 @@ CREATE POLICY "own_business" ON "requests" AS PERMISSIVE FOR ALL TO public USING
 CREATE POLICY "own_business" ON "branches" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "businesses" AS PERMISSIVE FOR ALL TO public USING (id = coalesce(nullif(current_setting('app.business_id', true), '')::uuid, id));--> statement-breakpoint
 CREATE POLICY "own_business" ON "customers" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "debt_allocations" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "debt_payments" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "reminders" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "attendance" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "bonuses" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "employees" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "salaries" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "deleted_items" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "items" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "draft_lines" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "journal_lines" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "journals" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "members" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
@@ -641,15 +748,17 @@ CREATE POLICY "own_business" ON "digests" AS PERMISSIVE FOR ALL TO public USING 
 CREATE POLICY "own_business" ON "inbox_preferences" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "notifications" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "payroll_runs" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "count_lines" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "reconciliations" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "returns" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "sale_exceptions" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "sale_lines" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "sales" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "seller_days" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "drawer_moves" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "shifts" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "stock_levels" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "stock_moves" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "stock_receipt_lines" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "stock_receipts" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
-CREATE POLICY "own_business" ON "transfers" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
-CREATE POLICY "own_business" ON "returns" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
-CREATE POLICY "own_business" ON "drawer_moves" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
-CREATE POLICY "own_business" ON "shifts" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);
+CREATE POLICY "own_business" ON "transfers" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);

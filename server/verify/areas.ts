@@ -1,4 +1,5 @@
+export * from './debts';
 export * from './journals';
+export * from './returns';
 export * from './sales';
 export * from './stock';
-export * from './returns';

@@ -59,6 +59,10 @@ export const sales = businessTable(
     index('sales_owed')
       .on(t.businessId, t.customerId, t.dueDate)
       .where(sql`status = 'open'`),
+    // Holds all that the dashboard's overdue figure needs, so that it reads no sale.
+    index('sales_falling_due')
+      .on(t.businessId, t.dueDate, t.branchId, t.total, t.paidAmount)
+      .where(sql`status = 'open'`),
   ],
 );
 

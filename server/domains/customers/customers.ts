@@ -4,13 +4,13 @@ import type { CustomerChanges, CustomerQuery, NewCustomer } from '@erp/core/sche
 import { eq, getTableColumns, lt, sql, type SQL } from 'drizzle-orm';
 import { customers, sales } from '../../db/schema';
 import { notFound } from '../../failure';
-import { inBranches } from '../shared/access';
+import { debtsWhere } from '../debts/owed';
 import type { Context } from '../shared/context';
 import { listPage } from '../shared/paging';
 import { byId, findRow, matching, own } from '../shared/rows';
 
 const debts = (ctx: Context, condition?: SQL) =>
-  sql`from ${sales} where ${own(ctx, sales, eq(sales.customerId, customers.id), sql`${sales.status} = 'open'`, inBranches(ctx, sales.branchId), condition)}`;
+  sql`from ${sales} where ${debtsWhere(ctx, eq(sales.customerId, customers.id), condition)}`;
 
 const isOverdue = (ctx: Context) =>
   sql<boolean>`exists (select ${debts(ctx, lt(sales.dueDate, ctx.today))})`;

@@ -1,7 +1,10 @@
-import { seesSales } from '@erp/core/permissions';
+import { firstDayOf, lastDayOf, monthOf } from '@erp/core/calendar';
+import { seesDebts, seesProfit, seesReports, seesSales } from '@erp/core/permissions';
 import type { Dashboard, DashboardQuery } from '@erp/core/schemas/dashboard';
 import { eq, sql } from 'drizzle-orm';
 import { items, sellerDays, stockLevels } from '../../db/schema';
+import { overdueDebts } from '../debts/owed';
+import { getProfitAndLoss } from '../reports/profit';
 import { can, inBranches, requireBranch } from '../shared/access';
 import { money } from '../shared/amounts';
 import type { Context } from '../shared/context';
@@ -28,6 +31,12 @@ async function todaySales(ctx: Context, branchId?: string) {
   return { ...figures, total: money(ctx, figures.total) };
 }
 
+function monthProfit(ctx: Context, branchId?: string) {
+  if (!can(ctx, ...seesReports) || !can(ctx, ...seesProfit)) return undefined;
+  const month = monthOf(ctx.today);
+  return getProfitAndLoss(ctx, { from: firstDayOf(month), to: lastDayOf(month), branchId });
+}
+
 async function nextStep(ctx: Context): Promise<Dashboard['nextStep']> {
   if (await hasRow(ctx, sellerDays)) return null;
   if (!(await hasRow(ctx, items))) return 'add_item';
@@ -40,6 +49,8 @@ export async function getDashboard(ctx: Context, { branchId }: DashboardQuery): 
   if (branchId) requireBranch(ctx, branchId, 'branchId');
   return {
     todaySales: can(ctx, ...seesSales) ? await todaySales(ctx, branchId) : undefined,
+    overdueDebts: can(ctx, ...seesDebts) ? await overdueDebts(ctx, branchId) : undefined,
+    monthProfit: await monthProfit(ctx, branchId),
     nextStep: await nextStep(ctx),
   };
 }

@@ -1,4 +1,5 @@
 import { dec, sum, ZERO } from '@erp/core/money';
+import { seesReports } from '@erp/core/permissions';
 import { debit, type Posting } from '@erp/core/rules/postings';
 import type { JournalSource } from '@erp/core/schemas/journals';
 import { eq } from 'drizzle-orm';
@@ -21,6 +22,9 @@ export interface JournalHead {
   date?: string;
   reversalOf?: string;
 }
+
+export const announceBooks = (ctx: Context, branchId?: string | null) =>
+  ctx.announce({ topic: 'books' }, { anyOf: seesReports, branchId });
 
 /**
  * The one way into the books. Lines of zero are dropped, and with none left nothing is posted.
@@ -61,9 +65,7 @@ export function postJournal(
   ctx.stage.insert(journalLines, lines);
   ctx.stage.add(accountDays, lines);
 
-  for (const branchId of new Set(lines.map((line) => line.branchId))) {
-    ctx.announce({ topic: 'books' }, { anyOf: ['acct.post', 'reports.view'], branchId });
-  }
+  for (const branchId of new Set(lines.map((line) => line.branchId))) announceBooks(ctx, branchId);
   return head.id;
 }
 

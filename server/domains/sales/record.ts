@@ -9,6 +9,7 @@ import { customers, saleLines, sales, sellerDays } from '../../db/schema';
 import type { RowOf } from '../../db/stage';
 import { invalid } from '../../failure';
 import { postJournal } from '../journals/post';
+import { explainCountedLoss } from '../reconciliations/late-sales';
 import { requireOpenBranch } from '../shared/access';
 import { money } from '../shared/amounts';
 import type { Context } from '../shared/context';
@@ -134,7 +135,9 @@ export async function recordSale(ctx: Context, input: NewSale): Promise<Sale> {
   const moves = lines
     .filter((line) => line.tracked)
     .map(({ itemId, qty }) => ({ itemId, branchId, qty: dec(qty).neg() }));
-  await moveStock(ctx, stock, { type: 'sale', refId: id, at, by }, moves);
+  const givenBack =
+    at === queuedAt ? await explainCountedLoss(ctx, stock, { branchId, number, at }, moves) : [];
+  await moveStock(ctx, stock, { type: 'sale', refId: id, at, by }, [...givenBack, ...moves]);
   postJournal(
     ctx,
     { id, source: 'sale', sourceId: id, memo: `#${number}`, date },

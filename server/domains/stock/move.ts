@@ -19,6 +19,9 @@ export interface Move {
   /** The cost to go back to where averaging a move out leaves none. */
   costIfEmptied?: Decimal;
   reason?: string;
+  /** In place of the cause's, for a move that belongs to another document. */
+  type?: MoveType;
+  refId?: string;
 }
 
 interface Cause {
@@ -70,8 +73,8 @@ export async function moveStock(
       branchId,
       qty: qty.toFixed(),
       qtyAfter: level.qty,
-      type,
-      refId,
+      type: move.type ?? type,
+      refId: move.refId ?? refId,
       reason,
       at,
       by,
@@ -120,7 +123,7 @@ function saveLevels(ctx: Context, levels: HeldLevel[]) {
   );
 }
 
-async function saveCosts(ctx: Context, recosted: HeldItem[]) {
+export async function saveCosts(ctx: Context, recosted: HeldItem[]) {
   const ids = sql.param(recosted.map(({ id }) => id));
   const costs = sql.param(recosted.map(({ cost }) => cost));
   await ctx.db

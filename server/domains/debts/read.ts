@@ -1,0 +1,56 @@
+import type { DebtPaymentQuery } from '@erp/core/schemas/debts';
+import { eq, getTableColumns } from 'drizzle-orm';
+import { customers, debtAllocations, debtPayments, sales } from '../../db/schema';
+import { notFound } from '../../failure';
+import { inBranches, requireBranch } from '../shared/access';
+import type { Context } from '../shared/context';
+import { listPage } from '../shared/paging';
+import { anyOf, byId, groupBy, ifGiven, nameOfUser, only, own } from '../shared/rows';
+import { oldestFirst } from './owed';
+
+const selectPayments = (ctx: Context) =>
+  ctx.db
+    .select({
+      ...getTableColumns(debtPayments),
+      customerName: customers.name,
+      byName: nameOfUser(ctx, debtPayments.by),
+    })
+    .from(debtPayments)
+    .innerJoin(customers, own(ctx, customers, eq(customers.id, debtPayments.customerId)));
+
+async function withAllocations<Payment extends { id: string }>(ctx: Context, payments: Payment[]) {
+  const ids = payments.map(({ id }) => id);
+  const rows = await ctx.db
+    .select({ ...getTableColumns(debtAllocations), number: sales.number })
+    .from(debtAllocations)
+    .innerJoin(
+      sales,
+      own(ctx, sales, eq(sales.id, debtAllocations.saleId), inBranches(ctx, sales.branchId)),
+    )
+    .where(own(ctx, debtAllocations, anyOf(debtAllocations.paymentId, ids)))
+    .orderBy(...oldestFirst);
+  const byPayment = groupBy(rows, (row) => row.paymentId);
+  return payments.map((payment) => ({ ...payment, allocations: byPayment.get(payment.id) ?? [] }));
+}
+
+export async function listPayments(ctx: Context, query: DebtPaymentQuery) {
+  const where = own(
+    ctx,
+    debtPayments,
+    ifGiven(debtPayments.customerId, query.customerId),
+    inBranches(ctx, debtPayments.branchId, query.branchId),
+  );
+  const page = await listPage(
+    selectPayments(ctx),
+    { where, by: { at: debtPayments.at, id: debtPayments.id }, descending: true },
+    query,
+  );
+  return { ...page, items: await withAllocations(ctx, page.items) };
+}
+
+export async function getPayment(ctx: Context, id: string) {
+  const [payment] = await selectPayments(ctx).where(byId(ctx, debtPayments, id));
+  if (!payment) throw notFound('Payment');
+  requireBranch(ctx, payment.branchId);
+  return only(await withAllocations(ctx, [payment]));
+}
