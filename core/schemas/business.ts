@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { isTimeZone } from '../calendar';
 import { findCurrency } from '../currencies';
 import { flag, id, instant, optionalText, pageQuery, problem, requiredText } from './common';
+import { scaleLabels } from './scale-labels';
 
 const currency = z
   .string()
@@ -27,6 +28,8 @@ export const business = z.object({
   phone: z.string().nullable(),
   taxNumber: z.string().nullable(),
   receiptFooter: z.string().nullable(),
+  /** Null where the business has no label-printing scales. */
+  scaleLabels: scaleLabels.nullable(),
   ownerId: id,
   deletionRequestedAt: instant.nullable(),
 });
@@ -52,6 +55,7 @@ export const businessChanges = z
     phone: optionalText(40),
     taxNumber: optionalText(60),
     receiptFooter: optionalText(500),
+    scaleLabels: scaleLabels.nullable(),
   })
   .partial();
 export type BusinessChanges = z.output<typeof businessChanges>;

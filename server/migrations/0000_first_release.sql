@@ -133,6 +133,7 @@ CREATE TABLE "businesses" (
 	"phone" text,
 	"tax_number" text,
 	"receipt_footer" text,
+	"scale_labels" jsonb,
 	"owner_id" uuid NOT NULL,
 	"deletion_requested_at" timestamp with time zone,
 	"access_stamp" uuid NOT NULL

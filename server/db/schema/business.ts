@@ -1,6 +1,16 @@
+import type { ScaleLabels } from '@erp/core/schemas/scale-labels';
 import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
-import { boolean, foreignKey, integer, pgPolicy, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  foreignKey,
+  integer,
+  jsonb,
+  pgPolicy,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { businessTable, currentBusiness, instant, keyOf } from '../columns';
 
 export const businesses = pgTable(
@@ -17,6 +27,7 @@ export const businesses = pgTable(
     phone: text(),
     taxNumber: text(),
     receiptFooter: text(),
+    scaleLabels: jsonb().$type<ScaleLabels>(),
     ownerId: uuid().notNull(),
     deletionRequestedAt: instant(),
     // Renewed with any change to the settings, branches, roles or members, so that a server can
