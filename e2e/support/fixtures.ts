@@ -1,6 +1,5 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { startSession } from '../../server/domains/auth/sessions';
-import { webFolder } from '../../server/paths';
 import type { Client } from '../../server/tests/support/client';
 import { openShop } from '../../server/tests/support/shop';
 import { startStandIn } from '../../server/tests/support/stand-in';
@@ -87,19 +86,6 @@ export const test = base.extend<Fixtures, { standIn: StandIn }>({
       context.on('console', (message) => {
         if (message.text().includes('Content Security Policy')) faults.push(message.text());
       });
-
-      if (!(await fetch(server.url)).ok) {
-        await context.route(
-          ({ pathname }) => !pathname.startsWith('/api/'),
-          (route) => {
-            const { pathname } = new URL(route.request().url());
-            return route.fulfill({
-              path:
-                webFolder + (pathname.includes('.') ? decodeURIComponent(pathname) : '/index.html'),
-            });
-          },
-        );
-      }
 
       const time = server.clock.now();
       if (Math.abs(+time - Date.now()) > 60_000) await context.clock.install({ time });

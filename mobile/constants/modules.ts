@@ -1,5 +1,9 @@
 import type { Access } from '@erp/core/api/endpoint';
+import { seesStock } from '@erp/core/permissions';
 import type { IconName } from '@/components/ui';
+import { itemsText } from '@/i18n/items';
+import { settingsText } from '@/i18n/settings';
+import { stockText } from '@/i18n/stock';
 
 export const moduleGroups = ['sell', 'stock', 'money', 'people', 'work', 'business'] as const;
 
@@ -18,6 +22,22 @@ export const modules: AppModule[] = [
   // Selling
 
   // Stock
+  {
+    href: '/items',
+    title: () => itemsText.t('title'),
+    icon: 'tag-outline',
+    group: 'stock',
+    access: ['items.manage'],
+    tabRank: 40,
+  },
+  {
+    href: '/stock',
+    title: () => stockText.t('title'),
+    icon: 'package-variant-closed',
+    group: 'stock',
+    access: seesStock,
+    tabRank: 20,
+  },
 
   // Money
 
@@ -26,4 +46,12 @@ export const modules: AppModule[] = [
   // Projects and production
 
   // The business
+  {
+    href: '/settings',
+    title: () => settingsText.t('title'),
+    icon: 'cog-outline',
+    group: 'business',
+    access: 'member',
+    tabRank: 15,
+  },
 ];

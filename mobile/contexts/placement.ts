@@ -6,4 +6,6 @@ export const InViewContext = createContext(true);
 /** Where a screen stands: as one of the member's tabs, pushed over them, or beside a list. */
 export const PlacementContext = createContext<'tab' | 'pushed' | 'pane'>('pushed');
 
+export const ClosePaneContext = createContext<(() => void) | null>(null);
+
 export const OnCardContext = createContext(false);

@@ -6,13 +6,18 @@ import { useText } from '@/i18n';
 import { authText } from '@/i18n/auth';
 import { call } from '@/services/api';
 import { openSession } from '@/services/auth';
+import { tellOfJoined } from './JoinedCards';
 
 export function CodeStep({ email, onBack }: { email: string; onBack: () => void }) {
   const t = useText(authText);
   const form = useLocalForm(authApi.verify.body, {
     fixed: { email, device: Constants.deviceName },
     fields: [{ name: 'code', type: 'oneTimeCode', label: t('code'), autoFocus: true }],
-    onSubmit: async (body) => openSession(await call(authApi.verify, { body })),
+    async onSubmit(body) {
+      const signedIn = await call(authApi.verify, { body });
+      tellOfJoined(signedIn.joined);
+      await openSession(signedIn);
+    },
   });
 
   async function sendAgain() {

@@ -1,18 +1,17 @@
 import { businessApi } from '@erp/core/api/business';
 import { getCalendars, getLocales } from 'expo-localization';
-import { Redirect, router } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { Fields, Submit, useApiForm } from '@/components/form';
-import { goBack } from '@/components/layout';
+import { goBack, goHome } from '@/components/layout';
 import { Button } from '@/components/ui';
 import { useText } from '@/i18n';
 import { authText } from '@/i18n/auth';
 import { commonText } from '@/i18n/common';
-import { refreshProfile, signOut, switchBusiness } from '@/services/auth';
+import { refreshProfile, signOut } from '@/services/auth';
 import { activeProfile, useSessions } from '@/services/sessions';
 import { AuthCard } from './AuthCard';
 import { currencyOptions } from './currency-options';
-
-const openDashboard = () => router.dismissTo('/');
+import { openBusiness } from './memberships';
 
 export function CreateBusiness() {
   const t = useText(authText);
@@ -27,7 +26,7 @@ export function CreateBusiness() {
       { name: 'branchName', label: t('firstBranch'), hint: t('firstBranchHelp') },
     ],
     savedText: false,
-    onSaved: () => refreshProfile().then(openDashboard),
+    onSaved: () => refreshProfile().then(goHome),
   });
   if (!profile) return <Redirect href="/sign-in" />;
 
@@ -45,7 +44,7 @@ export function CreateBusiness() {
               kind="secondary"
               small
               label={t('openNamed', { name })}
-              onPress={() => switchBusiness(id).then(openDashboard)}
+              onPress={() => openBusiness(id)}
             />
           ))}
           <Button

@@ -1,5 +1,6 @@
-import { Redirect } from 'expo-router';
-import { useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { goHome } from '@/components/layout';
 import { useText } from '@/i18n';
 import { authText } from '@/i18n/auth';
 import { commonText } from '@/i18n/common';
@@ -14,7 +15,8 @@ export function SignIn() {
   const t = useText(authText);
   const common = useText(commonText);
   const [{ email, sent }, setProgress] = useState({ email: '', sent: false });
-  if (useSessions(activeProfile)) return <Redirect href="/" />;
+  const signedIn = Boolean(useSessions(activeProfile));
+  useFocusEffect(useCallback(() => (signedIn ? goHome() : undefined), [signedIn]));
 
   return sent ? (
     <AuthCard title={t('checkEmail')} text={t('codeSentTo', { email })}>

@@ -1,3 +1,5 @@
+import { seesSales } from '@erp/core/permissions';
+import { JoinedCards } from '@/components/auth/JoinedCards';
 import { Screen } from '@/components/layout';
 import { Figure, Figures } from '@/components/ui';
 import { Slot } from '@/contexts/slots';
@@ -6,7 +8,6 @@ import { useText } from '@/i18n';
 import { dashboardText } from '@/i18n/dashboard';
 import { dotted } from '@/i18n/format';
 import { roleLabel } from '@/i18n/roles';
-import { seesSales } from '@erp/core/permissions';
 import { BranchPicker } from './BranchPicker';
 import { NextStep } from './NextStep';
 import { Tiles } from './Tiles';
@@ -26,6 +27,7 @@ export function Dashboard() {
       subtitle={dotted(member.name, roleLabel(member.roleName))}
       onRefresh={refetch}
     >
+      <JoinedCards />
       <BranchPicker />
       {data?.nextStep && <NextStep step={data.nextStep} />}
       <Figures>

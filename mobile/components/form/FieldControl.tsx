@@ -1,5 +1,6 @@
 import { useController } from 'react-hook-form';
 import { DateInput } from '@/platform/DateInput';
+import { ScanButton } from '../scanner';
 import {
   Chip,
   Column,
@@ -23,6 +24,8 @@ const keyboards = {
   email: { inputMode: 'email', autoComplete: 'email', ...verbatim },
   phone: { inputMode: 'tel' },
   code: verbatim,
+  // A handheld scanner ends its code with Enter, which must not submit the form.
+  barcode: { ...verbatim, onSubmitEditing: undefined },
   oneTimeCode: { inputMode: 'numeric', autoComplete: 'one-time-code' },
   pin: { inputMode: 'numeric', secureTextEntry: true },
   decimal: { inputMode: 'decimal', selectTextOnFocus: true },
@@ -38,7 +41,8 @@ function Control({ form, field }: FieldControlProps) {
   const {
     field: { onChange, ref, value: ownValue },
   } = useController({ control: form.control, name: field.name });
-  const value = form.shownValue(field.name);
+  // In a dialog the form's copy comes a render late, which would move the caret.
+  const value = ownValue ?? form.shownValue(field.name);
   const errorAt = (path: string) => form.errors[`${field.name}.${path}`];
   const shared = { label: field.label, invalid: field.name in form.errors, onChange };
   const text = String(value ?? '');
@@ -74,8 +78,7 @@ function Control({ form, field }: FieldControlProps) {
                 ref={ref}
                 label={field.label}
                 invalid={shared.invalid}
-                // In a dialog the form's own values come a render late, which would move the caret.
-                value={String(ownValue ?? '')}
+                value={text}
                 onChangeText={onChange}
                 placeholder={field.placeholder}
                 autoFocus={field.autoFocus}
@@ -84,6 +87,7 @@ function Control({ form, field }: FieldControlProps) {
                 {...keyboards[field.type ?? 'text']}
               />
             </Column>
+            {field.type === 'barcode' && <ScanButton onCode={onChange} />}
             {field.trailing}
           </Inline>
           {!!field.suggestions?.length && (

@@ -2,15 +2,16 @@ import { itemsApi } from '@erp/core/api/items';
 import { dec } from '@erp/core/money';
 import { quantityOrZero } from '@erp/core/schemas/common';
 import type { itemQuery, StockedItem } from '@erp/core/schemas/items';
-import { useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
-import { Divider } from 'react-native-paper';
+import { useCallback, useEffect, useRef } from 'react';
 import type { z } from 'zod';
 import { useText } from '@/i18n';
 import { commonText } from '@/i18n/common';
 import { dotted } from '@/i18n/format';
+import { call } from '@/services/api';
 import { pickRecord } from '../overlays';
-import { Actions, Column, IconButton, Inline, Input, Text } from '../ui';
+import { scanMany } from '../scanner';
+import { Actions, Column } from '../ui';
+import { LineRow } from './LineRow';
 
 type LineItem = Pick<StockedItem, 'id' | 'name'> & Partial<StockedItem>;
 
@@ -27,6 +28,8 @@ export interface LinesOptions {
   /** The first is the quantity, which each further scan raises by one. By default, only `qty`. */
   columns?: [LineColumn, ...LineColumn[]];
   itemKey?: string;
+  /** Lines can be changed or removed, but none added. */
+  closed?: boolean;
   /** Narrows the items on offer. */
   itemFilter?: z.input<typeof itemQuery>;
   /** Under an item's name, such as its stock. */
@@ -45,36 +48,42 @@ export function LinesEditor({
   onChange,
   errorAt,
   itemKey = 'itemId',
-  itemFilter,
-  describe,
-  ...props
+  ...options
 }: LinesEditorProps) {
   const t = useText(commonText);
-  const columns = props.columns ?? [{ name: 'qty', label: t('quantity') }];
+  const { columns = [{ name: 'qty', label: t('quantity') }], itemFilter, describe } = options;
   const counted = columns[0].name;
   // The scanner stays open over many renders, and each scan builds on the last.
   const latest = useRef(lines);
   useEffect(() => void (latest.current = lines), [lines]);
 
-  function change(next: ItemLine[]) {
-    latest.current = next;
-    onChange(next);
-  }
+  /** Merges texts into an item's line, or with null removes it. */
+  const edit = useCallback(
+    (itemId: string, texts: Record<string, string> | null) => {
+      latest.current = latest.current.flatMap((line) => {
+        if (line._item.id !== itemId) return line;
+        return texts ? { ...line, ...texts } : [];
+      });
+      onChange(latest.current);
+    },
+    [onChange],
+  );
 
-  const edit = (index: number, name: string, text: string) =>
-    change(latest.current.map((line, at) => (at === index ? { ...line, [name]: text } : line)));
-
-  function add(item: StockedItem) {
-    const index = latest.current.findIndex((line) => line._item.id === item.id);
-    if (index >= 0) {
-      const soFar = quantityOrZero.safeParse(latest.current[index]?.[counted]).data ?? 0;
-      return edit(index, counted, dec(soFar).plus(1).toFixed());
+  function addOne(item: StockedItem) {
+    const line = latest.current.find(({ _item }) => _item.id === item.id);
+    if (line) {
+      const qty = dec(quantityOrZero.safeParse(line[counted]).data ?? 0)
+        .plus(1)
+        .toFixed();
+      edit(item.id, { [counted]: qty });
+      return qty;
     }
-    const texts = columns.map(({ name, initial }) => [
-      name,
-      initial?.(item) ?? (name === counted ? '1' : ''),
-    ]);
-    change([...latest.current, { _item: item, [itemKey]: item.id, ...Object.fromEntries(texts) }]);
+    const texts = Object.fromEntries(
+      columns.map(({ name, initial }) => [name, initial?.(item) ?? (name === counted ? '1' : '')]),
+    );
+    latest.current = [...latest.current, { _item: item, [itemKey]: item.id, ...texts }];
+    onChange(latest.current);
+    return texts[counted];
   }
 
   async function search() {
@@ -83,70 +92,42 @@ export function LinesEditor({
       request: { query: itemFilter },
       row: (found) => ({ title: found.name, subtitle: dotted(found.sku, describe?.(found)) }),
     });
-    if (item) add(item);
+    if (item) addOne(item);
+  }
+
+  async function addScanned(barcode: string) {
+    const [item] = (await call(itemsApi.list, { query: { ...itemFilter, barcode } })).items;
+    return item
+      ? { text: `${item.name} × ${addOne(item)}` }
+      : { text: t('itemNotFound'), failed: true };
   }
 
   return (
     <Column>
-      {lines.map((line, index) => {
-        const { id, name } = line._item;
-        const note = describe?.(line._item);
-        const faults = [
-          index,
-          ...[itemKey, ...columns.map((column) => column.name)].map((key) => `${index}.${key}`),
-        ].map((path) => errorAt?.(String(path)));
-        const fault = faults.find(Boolean);
-        return (
-          <Column key={id} gap="xs">
-            <Inline wrap style={styles.line}>
-              <Column gap="none" style={columns.length > 1 ? styles.nameAbove : styles.nameBeside}>
-                <Text variant="row">{name}</Text>
-                {!!note && (
-                  <Text variant="caption" tone="muted">
-                    {note}
-                  </Text>
-                )}
-              </Column>
-              {columns.map((column) => (
-                <Column key={column.name} grow gap="none">
-                  <Text variant="caption" tone="muted">
-                    {column.label}
-                  </Text>
-                  <Input
-                    small
-                    label={`${column.label}: ${name}`}
-                    inputMode="decimal"
-                    selectTextOnFocus
-                    invalid={Boolean(errorAt?.(`${index}.${column.name}`))}
-                    value={String(line[column.name] ?? '')}
-                    onChangeText={(text) => edit(index, column.name, text)}
-                  />
-                </Column>
-              ))}
-              <IconButton
-                icon="trash-can-outline"
-                tone="muted"
-                label={t('removeNamed', { name })}
-                onPress={() => change(lines.filter((other) => other !== line))}
-              />
-            </Inline>
-            {!!fault && (
-              <Text role="alert" tone="bad">
-                {fault}
-              </Text>
-            )}
-            <Divider style={styles.divider} />
-          </Column>
-        );
-      })}
-      <Actions actions={[{ label: t('addItem'), icon: 'plus', onPress: () => void search() }]} />
+      {lines.map((line, index) => (
+        <LineRow
+          key={line._item.id}
+          itemId={line._item.id}
+          name={line._item.name}
+          note={describe?.(line._item)}
+          error={errorAt?.(String(index)) ?? errorAt?.(`${index}.${itemKey}`)}
+          cells={columns.map(({ name, label }) => ({
+            name,
+            label,
+            text: String(line[name] ?? ''),
+            error: errorAt?.(`${index}.${name}`),
+          }))}
+          onEdit={edit}
+        />
+      ))}
+      {!options.closed && (
+        <Actions
+          actions={[
+            { label: t('addItem'), icon: 'plus', onPress: search },
+            { label: t('scan'), icon: 'barcode-scan', onPress: () => scanMany(addScanned) },
+          ]}
+        />
+      )}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { alignItems: 'flex-end', rowGap: 4 },
-  nameAbove: { width: '100%' },
-  nameBeside: { flex: 2, alignSelf: 'center' },
-  divider: { marginTop: 8 },
-});

@@ -22,7 +22,7 @@ export interface CustomControl<Value> {
 interface Typed {
   placeholder?: string;
   autoFocus?: boolean;
-  /** Beside the input, such as a scan button. */
+  /** Beside the input. */
   trailing?: ReactNode;
   /** Chips under the input that fill it in. */
   suggestions?: readonly string[];
@@ -36,6 +36,7 @@ export type FieldKind =
         | 'email'
         | 'phone'
         | 'code'
+        | 'barcode'
         | 'pin'
         | 'oneTimeCode'
         | 'decimal'

@@ -116,6 +116,7 @@ export function ListScreen<E extends ListEndpoint>(props: ListScreenProps<E>) {
   return (
     <Panes
       split={split}
+      onClose={() => choose(undefined)}
       detail={chosen !== undefined && <Fragment key={idOf(chosen)}>{pane?.(chosen)}</Fragment>}
     >
       <Screen

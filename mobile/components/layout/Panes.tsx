@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes } from '@/constants/tokens';
-import { PlacementContext } from '@/contexts/placement';
+import { ClosePaneContext, PlacementContext } from '@/contexts/placement';
 import { useText } from '@/i18n';
 import { commonText } from '@/i18n/common';
 import { Empty } from '../ui';
@@ -9,11 +9,12 @@ import { Empty } from '../ui';
 interface PanesProps {
   split: boolean;
   detail: ReactNode;
+  onClose: () => void;
   children: ReactNode;
 }
 
 /** A list and, when split, the chosen record beside it. */
-export function Panes({ split, detail, children }: PanesProps) {
+export function Panes({ split, detail, onClose, children }: PanesProps) {
   const t = useText(commonText);
   return (
     <View style={styles.panes}>
@@ -21,7 +22,9 @@ export function Panes({ split, detail, children }: PanesProps) {
       {split && (
         <View style={styles.fill}>
           <PlacementContext value="pane">
-            {detail || <Empty icon="gesture-tap" tone="neutral" title={t('chooseRow')} />}
+            <ClosePaneContext value={onClose}>
+              {detail || <Empty icon="gesture-tap" tone="neutral" title={t('chooseRow')} />}
+            </ClosePaneContext>
           </PlacementContext>
         </View>
       )}

@@ -120,8 +120,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: sizes.content, alignSelf: 'center' },
   header: {
-    minHeight: 60,
-    paddingVertical: space.xs,
+    minHeight: 64,
+    paddingVertical: space.sm,
     paddingStart: space.lg,
     paddingEnd: space.md,
   },

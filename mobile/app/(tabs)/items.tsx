@@ -1,0 +1,1 @@
+export { ItemList as default } from '@/components/items/ItemList';

@@ -1,0 +1,4 @@
+import { withRouteId } from '@/components/layout';
+import { EditItem } from '@/components/items/ItemEditor';
+
+export default withRouteId(EditItem);

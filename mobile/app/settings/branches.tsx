@@ -1,0 +1,1 @@
+export { BranchList as default } from '@/components/settings/BranchList';

@@ -1,0 +1,1 @@
+export { BusinessDetails as default } from '@/components/settings/BusinessDetails';

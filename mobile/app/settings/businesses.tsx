@@ -1,0 +1,1 @@
+export { Businesses as default } from '@/components/settings/Businesses';

@@ -1,0 +1,4 @@
+import { withRouteId } from '@/components/layout';
+import { EditMember } from '@/components/settings/Staff';
+
+export default withRouteId(EditMember);

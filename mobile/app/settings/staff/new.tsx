@@ -1,0 +1,1 @@
+export { InviteMember as default } from '@/components/settings/Staff';

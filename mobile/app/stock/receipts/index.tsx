@@ -1,0 +1,1 @@
+export { ReceiptList as default } from '@/components/stock/Receipts';

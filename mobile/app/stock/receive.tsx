@@ -1,0 +1,1 @@
+export { ReceiveStock as default } from '@/components/stock/ReceiveStock';

@@ -1,0 +1,1 @@
+export { TransferStock as default } from '@/components/stock/TransferStock';
