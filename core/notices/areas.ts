@@ -1,2 +1,3 @@
 export * from './debts';
+export * from './reviews';
 export * from './stock';

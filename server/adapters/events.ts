@@ -8,6 +8,7 @@ import type { Engine } from '../db/engines/engine';
 /** Who may hear of a change. Every part that is given must hold. */
 export interface Audience {
   userIds?: readonly string[];
+  exceptUserId?: string | null;
   anyOf?: readonly Permission[];
   branchId?: string | null;
 }

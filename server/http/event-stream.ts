@@ -11,8 +11,9 @@ const HEARTBEAT_MS = 20_000;
 // A device this far behind has stopped reading. It catches up when it connects again.
 const MAX_UNREAD_BYTES = 256 * 1024;
 
-const belongsTo = ({ userIds, anyOf, branchId }: Audience, listener: Membership) =>
+const belongsTo = ({ userIds, exceptUserId, anyOf, branchId }: Audience, listener: Membership) =>
   (!userIds || userIds.includes(listener.member.userId)) &&
+  exceptUserId !== listener.member.userId &&
   (!anyOf || can(listener, ...anyOf)) &&
   (!branchId || worksIn(listener, branchId));
 

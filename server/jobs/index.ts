@@ -1,9 +1,13 @@
 import { forgetExpiredSignIns } from '../domains/auth/expiry';
 import { sendDueReminders } from '../domains/debts/reminders';
-import type { Job } from './job';
+import { remindOfCheckIns } from '../domains/performance/plans';
+import { tendCycles } from '../domains/reviews/cycles';
+import { businessJob, dailyJob, type Job } from './job';
 
 export const jobs: Job[] = [
   { name: 'payment reminders', run: sendDueReminders },
+  businessJob('review cycles', tendCycles),
+  dailyJob('plan check-ins', remindOfCheckIns),
   { name: 'expired sign-ins', run: forgetExpiredSignIns },
   { name: 'database upkeep', run: ({ engine }) => engine.maintain() },
 ];

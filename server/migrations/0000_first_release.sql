@@ -393,6 +393,68 @@ CREATE TABLE "payroll_runs" (
 );
 --> statement-breakpoint
 ALTER TABLE "payroll_runs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "goals" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"plan_id" uuid,
+	"title" text NOT NULL,
+	"measure" text,
+	"target" numeric NOT NULL,
+	"current" numeric DEFAULT '0' NOT NULL,
+	"start_date" date NOT NULL,
+	"due_date" date NOT NULL,
+	"dropped" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "goals_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "goals" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "improvement_plans" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"review_id" uuid NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"summary" text NOT NULL,
+	"check_ins" jsonb NOT NULL,
+	"reminded_on" date NOT NULL,
+	"result" text,
+	"closing_note" text,
+	"at" timestamp with time zone NOT NULL,
+	"by" uuid NOT NULL,
+	CONSTRAINT "improvement_plans_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "improvement_plans" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "review_awards" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"review_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"month" text NOT NULL,
+	"percent" numeric,
+	"amount" numeric,
+	"note" text,
+	"status" text NOT NULL,
+	"proposed_at" timestamp with time zone NOT NULL,
+	"proposed_by" uuid NOT NULL,
+	"decided_by" uuid,
+	"decline_reason" text,
+	CONSTRAINT "review_awards_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "review_awards" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "staff_notes" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"text" text NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"by" uuid NOT NULL,
+	CONSTRAINT "staff_notes_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "staff_notes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "count_lines" (
 	"business_id" uuid NOT NULL,
 	"reconciliation_id" uuid NOT NULL,
@@ -450,6 +512,109 @@ CREATE TABLE "returns" (
 );
 --> statement-breakpoint
 ALTER TABLE "returns" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "review_cycles" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"period" text NOT NULL,
+	"branch_ids" uuid[] NOT NULL,
+	"template_id" uuid NOT NULL,
+	"match_jobs" boolean NOT NULL,
+	"self_review" boolean NOT NULL,
+	"hr_shares" boolean NOT NULL,
+	"opened_on" date NOT NULL,
+	"due_date" date NOT NULL,
+	"reminded_on" date NOT NULL,
+	"next_period" text,
+	"closed_at" timestamp with time zone,
+	"by" uuid NOT NULL,
+	CONSTRAINT "review_cycles_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "review_cycles" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "review_feedback" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"review_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"question" text,
+	"asked_at" timestamp with time zone NOT NULL,
+	"answer" text,
+	"answered_at" timestamp with time zone,
+	CONSTRAINT "review_feedback_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "review_feedback" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "review_templates" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"job_title" text,
+	"criteria" jsonb NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "review_templates_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "review_templates" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "review_versions" (
+	"business_id" uuid NOT NULL,
+	"review_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"ratings" jsonb NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"private_note" text DEFAULT '' NOT NULL,
+	"adjustments" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"facts" jsonb,
+	"shared_at" timestamp with time zone,
+	"acknowledged_at" timestamp with time zone,
+	"reply" text,
+	"disagreed" boolean DEFAULT false NOT NULL,
+	"weighted_score" numeric NOT NULL,
+	"reason" text NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"by" uuid NOT NULL,
+	CONSTRAINT "review_versions_business_id_review_id_id_pk" PRIMARY KEY("business_id","review_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "review_versions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "reviews" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"period" text NOT NULL,
+	"period_end" date NOT NULL,
+	"cycle_id" uuid,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"skip_reason" text,
+	"reviewer_id" uuid,
+	"reviewer_chosen" boolean DEFAULT false NOT NULL,
+	"hr_shares" boolean DEFAULT false NOT NULL,
+	"template_name" text,
+	"criteria" jsonb NOT NULL,
+	"ratings" jsonb NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"private_note" text DEFAULT '' NOT NULL,
+	"adjustments" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"facts" jsonb,
+	"shared_at" timestamp with time zone,
+	"acknowledged_at" timestamp with time zone,
+	"reply" text,
+	"disagreed" boolean DEFAULT false NOT NULL,
+	"rated_score" numeric,
+	"weighted_score" numeric,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"edited_by" uuid,
+	"self_review" boolean NOT NULL,
+	"self_ratings" jsonb NOT NULL,
+	"self_note" text DEFAULT '' NOT NULL,
+	"self_revision" integer DEFAULT 0 NOT NULL,
+	"self_score" numeric,
+	"self_submitted_at" timestamp with time zone,
+	"ever_shared" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "reviews_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "reviews" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "sale_exceptions" (
 	"business_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -660,12 +825,24 @@ ALTER TABLE "draft_lines" ADD CONSTRAINT "draft_lines_business_id_account_id_acc
 ALTER TABLE "draft_lines" ADD CONSTRAINT "draft_lines_business_id_cost_center_id_cost_centers_business_id_id_fk" FOREIGN KEY ("business_id","cost_center_id") REFERENCES "public"."cost_centers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "journal_lines" ADD CONSTRAINT "journal_lines_business_id_journal_id_journals_business_id_id_fk" FOREIGN KEY ("business_id","journal_id") REFERENCES "public"."journals"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_business_id_role_id_roles_business_id_id_fk" FOREIGN KEY ("business_id","role_id") REFERENCES "public"."roles"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "goals" ADD CONSTRAINT "goals_business_id_employee_id_employees_business_id_id_fk" FOREIGN KEY ("business_id","employee_id") REFERENCES "public"."employees"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "goals" ADD CONSTRAINT "goals_business_id_plan_id_improvement_plans_business_id_id_fk" FOREIGN KEY ("business_id","plan_id") REFERENCES "public"."improvement_plans"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "improvement_plans" ADD CONSTRAINT "improvement_plans_business_id_review_id_reviews_business_id_id_fk" FOREIGN KEY ("business_id","review_id") REFERENCES "public"."reviews"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "improvement_plans" ADD CONSTRAINT "improvement_plans_business_id_employee_id_employees_business_id_id_fk" FOREIGN KEY ("business_id","employee_id") REFERENCES "public"."employees"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_awards" ADD CONSTRAINT "review_awards_business_id_review_id_reviews_business_id_id_fk" FOREIGN KEY ("business_id","review_id") REFERENCES "public"."reviews"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_notes" ADD CONSTRAINT "staff_notes_business_id_employee_id_employees_business_id_id_fk" FOREIGN KEY ("business_id","employee_id") REFERENCES "public"."employees"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "count_lines" ADD CONSTRAINT "count_lines_business_id_reconciliation_id_reconciliations_business_id_id_fk" FOREIGN KEY ("business_id","reconciliation_id") REFERENCES "public"."reconciliations"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "count_lines" ADD CONSTRAINT "count_lines_business_id_item_id_items_business_id_id_fk" FOREIGN KEY ("business_id","item_id") REFERENCES "public"."items"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reconciliations" ADD CONSTRAINT "reconciliations_business_id_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "returns" ADD CONSTRAINT "returns_business_id_sale_id_sales_business_id_id_fk" FOREIGN KEY ("business_id","sale_id") REFERENCES "public"."sales"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "returns" ADD CONSTRAINT "returns_business_id_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "returns" ADD CONSTRAINT "returns_business_id_shift_id_shifts_business_id_id_fk" FOREIGN KEY ("business_id","shift_id") REFERENCES "public"."shifts"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_cycles" ADD CONSTRAINT "review_cycles_business_id_template_id_review_templates_business_id_id_fk" FOREIGN KEY ("business_id","template_id") REFERENCES "public"."review_templates"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_feedback" ADD CONSTRAINT "review_feedback_business_id_review_id_reviews_business_id_id_fk" FOREIGN KEY ("business_id","review_id") REFERENCES "public"."reviews"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_versions" ADD CONSTRAINT "review_versions_business_id_review_id_reviews_business_id_id_fk" FOREIGN KEY ("business_id","review_id") REFERENCES "public"."reviews"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_business_id_employee_id_employees_business_id_id_fk" FOREIGN KEY ("business_id","employee_id") REFERENCES "public"."employees"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_business_id_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_business_id_cycle_id_review_cycles_business_id_id_fk" FOREIGN KEY ("business_id","cycle_id") REFERENCES "public"."review_cycles"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sale_exceptions" ADD CONSTRAINT "sale_exceptions_business_id_sale_id_sales_business_id_id_fk" FOREIGN KEY ("business_id","sale_id") REFERENCES "public"."sales"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sale_lines" ADD CONSTRAINT "sale_lines_business_id_sale_id_sales_business_id_id_fk" FOREIGN KEY ("business_id","sale_id") REFERENCES "public"."sales"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sale_lines" ADD CONSTRAINT "sale_lines_business_id_item_id_items_business_id_id_fk" FOREIGN KEY ("business_id","item_id") REFERENCES "public"."items"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -705,11 +882,22 @@ CREATE UNIQUE INDEX "members_by_user" ON "members" USING btree ("business_id","u
 CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("business_id","user_id","at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("business_id","user_id","at","id") WHERE read_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "payroll_runs_by_month" ON "payroll_runs" USING btree ("business_id","month");--> statement-breakpoint
+CREATE INDEX "goals_by_employee" ON "goals" USING btree ("business_id","employee_id","due_date");--> statement-breakpoint
+CREATE INDEX "improvement_plans_by_employee" ON "improvement_plans" USING btree ("business_id","employee_id");--> statement-breakpoint
+CREATE INDEX "review_awards_by_review" ON "review_awards" USING btree ("business_id","review_id");--> statement-breakpoint
+CREATE INDEX "review_awards_by_time" ON "review_awards" USING btree ("business_id","proposed_at","id");--> statement-breakpoint
+CREATE INDEX "staff_notes_by_employee" ON "staff_notes" USING btree ("business_id","employee_id","at");--> statement-breakpoint
 CREATE INDEX "count_lines_by_item" ON "count_lines" USING btree ("business_id","item_id","branch_id","counted_at");--> statement-breakpoint
 CREATE INDEX "reconciliations_by_time" ON "reconciliations" USING btree ("business_id","at","id");--> statement-breakpoint
 CREATE INDEX "returns_by_sale" ON "returns" USING btree ("business_id","sale_id");--> statement-breakpoint
 CREATE INDEX "returns_by_time" ON "returns" USING btree ("business_id","date","at");--> statement-breakpoint
 CREATE INDEX "returns_by_shift" ON "returns" USING btree ("business_id","shift_id") WHERE shift_id is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "review_feedback_by_review" ON "review_feedback" USING btree ("business_id","review_id","user_id");--> statement-breakpoint
+CREATE INDEX "review_feedback_by_user" ON "review_feedback" USING btree ("business_id","user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reviews_by_employee" ON "reviews" USING btree ("business_id","employee_id","period");--> statement-breakpoint
+CREATE INDEX "reviews_by_period" ON "reviews" USING btree ("business_id","period_end","id");--> statement-breakpoint
+CREATE INDEX "reviews_by_cycle" ON "reviews" USING btree ("business_id","cycle_id","status");--> statement-breakpoint
+CREATE INDEX "reviews_by_reviewer" ON "reviews" USING btree ("business_id","reviewer_id","status");--> statement-breakpoint
 CREATE UNIQUE INDEX "sales_by_number" ON "sales" USING btree ("business_id","branch_id","number");--> statement-breakpoint
 CREATE INDEX "sales_by_time" ON "sales" USING btree ("business_id","date","at","number");--> statement-breakpoint
 CREATE INDEX "sales_by_reference" ON "sales" USING btree ("business_id","reference");--> statement-breakpoint
@@ -717,6 +905,7 @@ CREATE INDEX "sales_by_customer" ON "sales" USING btree ("business_id","customer
 CREATE INDEX "sales_by_shift" ON "sales" USING btree ("business_id","shift_id") WHERE shift_id is not null;--> statement-breakpoint
 CREATE INDEX "sales_owed" ON "sales" USING btree ("business_id","customer_id","due_date") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "sales_falling_due" ON "sales" USING btree ("business_id","due_date","branch_id","total","paid_amount") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "seller_days_by_seller" ON "seller_days" USING btree ("business_id","seller_id","date");--> statement-breakpoint
 CREATE INDEX "shifts_by_opening" ON "shifts" USING btree ("business_id","opened_at");--> statement-breakpoint
 CREATE INDEX "shifts_by_closing" ON "shifts" USING btree ("business_id","closed_on");--> statement-breakpoint
 CREATE INDEX "stock_moves_by_item" ON "stock_moves" USING btree ("business_id","item_id","at","id");--> statement-breakpoint
@@ -749,9 +938,18 @@ CREATE POLICY "own_business" ON "digests" AS PERMISSIVE FOR ALL TO public USING 
 CREATE POLICY "own_business" ON "inbox_preferences" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "notifications" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "payroll_runs" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "goals" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "improvement_plans" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "review_awards" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "staff_notes" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "count_lines" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "reconciliations" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "returns" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "review_cycles" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "review_feedback" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "review_templates" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "review_versions" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "reviews" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "sale_exceptions" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "sale_lines" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "sales" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint

@@ -1,5 +1,6 @@
 export * from './debts';
 export * from './journals';
 export * from './returns';
+export * from './reviews';
 export * from './sales';
 export * from './stock';

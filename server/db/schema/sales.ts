@@ -113,7 +113,10 @@ export const sellerDays = businessTable(
     voided: runningSum(),
     voidedTax: runningSum(),
   },
-  (t) => [keyOf(t, t.date, t.branchId, t.sellerId)],
+  (t) => [
+    keyOf(t, t.date, t.branchId, t.sellerId),
+    index('seller_days_by_seller').on(t.businessId, t.sellerId, t.date),
+  ],
 );
 
 export const saleExceptions = businessTable(

@@ -2,7 +2,7 @@ import { monthOf } from '@erp/core/calendar';
 import type { SearchQuery } from '@erp/core/schemas/common';
 import type { EmployeeQuery } from '@erp/core/schemas/employees';
 import { eq, getTableColumns, lte, ne, not, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { alias, type PgColumn } from 'drizzle-orm/pg-core';
 import { employees, members, salaries } from '../../db/schema';
 import type { Transaction } from '../../db/transaction';
 import { forbidden, notFound, refused } from '../../failure';
@@ -27,7 +27,7 @@ export function requireEmployed(employee: EmployeeRow, from: string, to: string,
 }
 
 /** A column, in a select from `employees`, for the salary in force in a month. */
-export const salaryIn = (tx: Transaction, month: string) =>
+export const salaryIn = (tx: Transaction, month: string | PgColumn) =>
   sql<string>`(select salary from ${salaries}
     where ${own(tx, salaries, eq(salaries.employeeId, employees.id), lte(salaries.month, month))}
     order by month desc, position desc limit 1)`;
