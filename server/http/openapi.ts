@@ -2,7 +2,7 @@ import { OpenApiGeneratorV31, type RouteConfig } from '@asteasolutions/zod-to-op
 import type { Access, Endpoint } from '@erp/core/api/endpoint';
 import { errorReply } from '@erp/core/schemas/common';
 import { z } from 'zod';
-import { version } from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 import { paramsOf } from './input';
 
 const callers = {
@@ -56,6 +56,6 @@ export const openApiDocument = (endpoints: Endpoint[]) =>
     ...endpoints.map((endpoint) => ({ type: 'route' as const, route: describe(endpoint) })),
   ]).generateDocument({
     openapi: '3.1.0',
-    info: { title: 'Cloud Retail ERP', version },
+    info: { title: 'Cloud Retail ERP', version: manifest.version },
     servers: [{ url: '/api' }],
   });
