@@ -8,4 +8,7 @@ export const PlacementContext = createContext<'tab' | 'pushed' | 'pane'>('pushed
 
 export const ClosePaneContext = createContext<(() => void) | null>(null);
 
+/** True under an open dialog or sheet. */
+export const CoveredContext = createContext(false);
+
 export const OnCardContext = createContext(false);

@@ -46,7 +46,7 @@ export const stockText = defineText('stock', {
     reversedQty: '{{qty, quantity}} reversed',
     history: 'History',
     noMoves: 'This item has not moved yet.',
-    after: 'Left {{qty, quantity}}',
+    after: 'Balance {{qty, quantity}}',
     'move.sale': 'Sold',
     'move.return': 'Returned',
     'move.receive': 'Received',

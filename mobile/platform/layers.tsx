@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
+import { CoveredContext } from '@/contexts/placement';
 
 /** Hears Android's back button, or Escape in a browser. Returns the way to stop. */
 export function onDismissKey(dismiss: () => void) {
@@ -14,7 +15,7 @@ export function onDismissKey(dismiss: () => void) {
 export function Layer({ covered, children }: { covered: boolean; children: ReactNode }) {
   return (
     <View style={StyleSheet.absoluteFill} aria-hidden={covered} collapsable={false}>
-      {children}
+      <CoveredContext value={covered}>{children}</CoveredContext>
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { useEffect, useRef } from 'react';
+import { CoveredContext } from '@/contexts/placement';
 import type * as Phone from './layers';
 
 export const onDismissKey: typeof Phone.onDismissKey = (dismiss) => {
@@ -26,7 +27,7 @@ export const Layer: typeof Phone.Layer = ({ covered, children }) => {
         pointerEvents: 'auto',
       }}
     >
-      {children}
+      <CoveredContext value={covered}>{children}</CoveredContext>
     </div>
   );
 };

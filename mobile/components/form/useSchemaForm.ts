@@ -5,6 +5,7 @@ import type { z } from 'zod';
 import { textForCode, useText } from '@/i18n';
 import { commonText } from '@/i18n/common';
 import { describeError, errorsText, inEnglishOr } from '@/i18n/errors';
+import { dotted } from '@/i18n/format';
 import { ApiError } from '@/services/api';
 import { currentFormat } from '@/services/current-format';
 import { workingBranchId } from '@/services/branches';
@@ -57,8 +58,13 @@ export function useSchemaForm<Schema extends z.ZodType>(
 
   function read(held: Values) {
     const values = Object.fromEntries(Object.entries(held).filter(([, value]) => !isBlank(value)));
-    const fields = fieldsFor(values);
-    for (const field of fields) values[field.name] ??= startingValue(field);
+    const fillIn = (fields: Field[]) => {
+      for (const field of fields) values[field.name] ??= startingValue(field);
+      return fields;
+    };
+    // Starting values can call for further fields, which have starting values of their own.
+    fillIn(fieldsFor(values));
+    const fields = fillIn(fieldsFor(values));
     return { values, fields, plainBody: { ...options.fixed, ...bodyOf(fields, values) } as Values };
   }
 
@@ -88,7 +94,12 @@ export function useSchemaForm<Schema extends z.ZodType>(
     const paths = Object.keys(errors);
     const stray = paths.find((path) => !hasField(path));
     if (stray !== undefined) return errors[stray];
-    return paths.length > 0 && fields.length > 2 ? t('checkFields') : undefined;
+    // In a longer form the faulty fields may be out of view.
+    const faulty = fields.filter(({ name }) => paths.some((path) => fieldNameOf(path) === name));
+    if (faulty.length === 0 || fields.length <= 2) return undefined;
+    return t('checkFields', {
+      names: dotted(...faulty.map(({ label, section }) => label || section)),
+    });
   }
 
   async function submit() {

@@ -1,6 +1,8 @@
+import { use } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { ActivityIndicator, Badge } from 'react-native-paper';
 import { colors, radius, sizes, space, tones } from '@/constants/tokens';
+import { CoveredContext } from '@/contexts/placement';
 import { useCan, type Guard } from '@/hooks';
 import { Icon, type IconName } from './Icon';
 import { Text, useInk, type Ink } from './Text';
@@ -25,6 +27,8 @@ export function Button({ label, kind = 'primary', icon, small, disabled, ...prop
   const action = useAction(props.onPress);
   const color = useInk(inks[kind]);
   const busy = props.busy || action.busy;
+  // Under a dialog that it opened, it waits for the user and not for any work.
+  const spinning = !use(CoveredContext) && busy;
   if (!useCan()(props.access)) return null;
   return (
     <Touch
@@ -34,7 +38,7 @@ export function Button({ label, kind = 'primary', icon, small, disabled, ...prop
       onPress={busy ? undefined : action.run}
       style={[styles.button, styles[kind], small && styles.small, props.style]}
     >
-      {busy ? (
+      {spinning ? (
         <ActivityIndicator aria-hidden size={20} color={color} />
       ) : (
         icon && <Icon name={icon} size={20} tone={inks[kind]} />

@@ -18,7 +18,7 @@ export function Labelled({ label, hint, error, optional, children }: LabelledPro
   return (
     <Column gap="xs">
       {!!label && (
-        <Inline spread>
+        <Inline style={{ alignItems: 'baseline' }}>
           <Text variant="label" style={{ flexShrink: 1 }}>
             {label}
           </Text>
