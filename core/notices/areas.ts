@@ -1,3 +1,4 @@
 export * from './debts';
 export * from './reviews';
+export * from './safekeeping';
 export * from './stock';

@@ -4,8 +4,9 @@ import { backUpInChild } from '../backup/back-up';
 import { datedFile, pruneBackups } from '../backup/folder';
 import { backupSchedules, sessions } from '../db/schema';
 import { queryGlobal } from '../db/transaction';
+import { notify } from '../domains/notifications/notify';
 import type { Services } from '../services';
-import type { Job } from './job';
+import { dailyJob, type Job } from './job';
 
 const HOURS = { beforeTheFirst: 1, afterSuccess: 24, afterFailure: 1, afterCrash: 6 };
 
@@ -30,6 +31,10 @@ const claim = ({ engine }: Services, now: Date) =>
     return won.length > 0;
   });
 
+const tellOfFailure = dailyJob('backup failure', (ctx) =>
+  notify(ctx, [{ kind: 'backup_failed', to: { anyOf: ['admin'] }, values: {}, link: '/backups' }]),
+);
+
 export const dailyBackup = (stopping?: AbortSignal): Job => ({
   name: 'daily backup',
   async run(services) {
@@ -45,6 +50,7 @@ export const dailyBackup = (stopping?: AbortSignal): Job => ({
     } catch (error) {
       if (stopping?.aborted) return void (await record({ dueAt: now.toISOString() }));
       await record({ dueAt: later(now, HOURS.afterFailure), failedAt: now.toISOString() });
+      await tellOfFailure.run(services);
       throw error;
     }
     await record({

@@ -1,3 +1,4 @@
+import { purgeDueBusinesses } from '../domains/deletion/purge';
 import { forgetExpiredSignIns } from '../domains/auth/expiry';
 import { sendDueReminders } from '../domains/debts/reminders';
 import { remindOfCheckIns } from '../domains/performance/plans';
@@ -9,5 +10,6 @@ export const jobs: Job[] = [
   businessJob('review cycles', tendCycles),
   dailyJob('plan check-ins', remindOfCheckIns),
   { name: 'expired sign-ins', run: forgetExpiredSignIns },
+  { name: 'purge', run: purgeDueBusinesses },
   { name: 'database upkeep', run: ({ engine }) => engine.maintain() },
 ];

@@ -136,6 +136,7 @@ CREATE TABLE "businesses" (
 	"scale_labels" jsonb,
 	"owner_id" uuid NOT NULL,
 	"deletion_requested_at" timestamp with time zone,
+	"purging" boolean DEFAULT false NOT NULL,
 	"access_stamp" uuid NOT NULL
 );
 --> statement-breakpoint

@@ -30,6 +30,8 @@ export const businesses = pgTable(
     scaleLabels: jsonb().$type<ScaleLabels>(),
     ownerId: uuid().notNull(),
     deletionRequestedAt: instant(),
+    /** Once set, the business is gone to every caller and job, while its rows are being deleted. */
+    purging: boolean().notNull().default(false),
     // Renewed with any change to the settings, branches, roles or members, so that a server can
     // tell from the session look-up alone whether what it remembers of them still holds.
     accessStamp: uuid().notNull().$onUpdate(randomUUID),

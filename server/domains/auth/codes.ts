@@ -6,7 +6,8 @@ import { transactGlobal } from '../../db/transaction';
 import { unauthorized, unavailable } from '../../failure';
 import type { Services } from '../../services';
 import { countAttempts } from './attempts';
-import { hashSecret } from './secrets';
+import { hashSecret, newSecret } from './secrets';
+import { maySignIn } from './sign-up';
 
 const CODE_MINUTES = 10;
 const MAX_WRONG_TRIES = 5;
@@ -15,7 +16,9 @@ const hashCode = (email: string, code: string) => hashSecret(`${email} ${code}`)
 
 export async function sendCode(services: Services, email: string, address: string) {
   const now = services.clock.now();
-  const code = services.newSignInCode();
+  const welcome = await maySignIn(services, email);
+  // Anyone else meets the same answers and limits, with a code that cannot be typed.
+  const code = welcome ? services.newSignInCode() : newSecret();
   const fresh = {
     codeHash: hashCode(email, code),
     expiresAt: addMinutes(now, CODE_MINUTES).toISOString(),
@@ -29,10 +32,14 @@ export async function sendCode(services: Services, email: string, address: strin
       .values({ email, ...fresh })
       .onConflictDoUpdate({ target: signInCodes.email, set: fresh });
   });
-  await services.mail.sendSignInCode(email, code).catch((error: unknown) => {
+  if (!welcome) return DONE;
+  const mailed = services.mail.sendSignInCode(email, code).catch((error: unknown) => {
     services.log.error({ err: error }, 'A sign-in code could not be mailed');
     throw unavailable('mail_failed', 'The code could not be mailed: try again shortly');
   });
+  // With sign-up closed, waiting for the mail would tell a stranger whose email is known.
+  if (services.settings.signUp === 'open') await mailed;
+  else mailed.catch(() => undefined);
   return DONE;
 }
 

@@ -126,7 +126,7 @@ export async function moveSession(db: Db, session: Session, businessId: string) 
 
 export async function endSession(
   { engine, events }: Services,
-  { id, userId, businessId }: Session,
+  { id, userId, businessId }: Pick<Session, 'id' | 'userId' | 'businessId'>,
 ) {
   await queryGlobal(engine, (db) => db.delete(sessions).where(eq(sessions.id, id)));
   if (businessId)

@@ -1,6 +1,6 @@
 import type { CodeAnswer, Profile, SignedIn } from '@erp/core/schemas/auth';
-import { eq, ne, sql } from 'drizzle-orm';
-import { businesses, members, userBusinesses, users } from '../../db/schema';
+import { eq, sql } from 'drizzle-orm';
+import { members } from '../../db/schema';
 import { queryGlobal, transactGlobal, transactIn } from '../../db/transaction';
 import { notFound } from '../../failure';
 import type { Services } from '../../services';
@@ -8,32 +8,7 @@ import { loadMembership } from '../members/membership';
 import { own } from '../shared/rows';
 import { redeemCode } from './codes';
 import { moveSession, startSession, type Session } from './sessions';
-import { findUser, userWithEmail } from './users';
-
-/** The businesses that a user belongs to or is invited to. */
-export async function businessesOf({ engine }: Services, userId: string) {
-  const links = await queryGlobal(engine, (db) =>
-    db.select().from(userBusinesses).where(eq(userBusinesses.userId, userId)),
-  );
-  const found = [];
-  for (const { memberOf } of links) {
-    const rows = await transactIn(engine, memberOf, (tx) =>
-      tx.db
-        .select({
-          id: businesses.id,
-          name: businesses.name,
-          ownerEmail: sql<string>`coalesce(${users.email}, '')`,
-          invited: sql<boolean>`${members.status} = 'invited'`,
-        })
-        .from(members)
-        .innerJoin(businesses, eq(businesses.id, members.businessId))
-        .leftJoin(users, eq(users.id, businesses.ownerId))
-        .where(own(tx, members, eq(members.userId, userId), ne(members.status, 'removed'))),
-    );
-    found.push(...rows);
-  }
-  return found.sort((a, b) => a.name.localeCompare(b.name));
-}
+import { businessesOf, findUser, userWithEmail } from './users';
 
 async function acceptInvite(
   { engine, clock, events }: Services,

@@ -6,16 +6,19 @@ import { transactIn, type Transaction } from '../../db/transaction';
 import type { Services } from '../../services';
 import { createDefaultAccounts } from '../accounts/system-accounts';
 import { moveSession, type Session } from '../auth/sessions';
+import { requireFounder } from '../auth/sign-up';
 import { findUser, nameFromEmail } from '../auth/users';
 import { idReused } from '../shared/once';
 import { byId, newId } from '../shared/rows';
 import { decimalsOf } from './settings';
 
-export function createBusiness(
-  { engine, clock }: Services,
+export async function createBusiness(
+  services: Services,
   session: Session,
   input: NewBusiness,
 ): Promise<Business> {
+  await requireFounder(services, session.userId);
+  const { engine, clock } = services;
   const { branchName, ...details } = input;
   const by = session.userId;
   const fingerprint = hash('sha256', by + JSON.stringify(input), 'base64url');

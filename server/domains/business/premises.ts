@@ -12,7 +12,7 @@ export async function loadPremises(tx: Transaction): Promise<Premises | undefine
     .from(branches)
     .where(own(tx, branches))
     .orderBy(branches.position);
-  return business && { business, branches: all };
+  return business && !business.purging ? { business, branches: all } : undefined;
 }
 
 /**

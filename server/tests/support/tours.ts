@@ -1,4 +1,5 @@
 import { readdirSync } from 'node:fs';
+import { openShop } from './shop';
 
 const folder = new URL('../tours/', import.meta.url);
 
@@ -13,3 +14,10 @@ export const loadTours = () =>
       tour: (await import(new URL(file, folder).href)).tour,
     })),
   );
+
+/** A new business with data in every module. */
+export async function openFullShop(server) {
+  const shop = await openShop(server);
+  for (const { tour } of await loadTours()) await tour(shop);
+  return shop;
+}
