@@ -16,7 +16,7 @@ export function findPostgres() {
   const versions = fs.existsSync(DEBIAN_HOME) ? fs.readdirSync(DEBIAN_HOME).reverse() : [];
   const folders = versions.map((version) => join(DEBIAN_HOME, version, 'bin'));
   const program = findProgram(['postgres'], folders);
-  return program && dirname(program);
+  return program && dirname(fs.realpathSync(program));
 }
 
 export async function freePort() {
