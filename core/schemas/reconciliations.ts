@@ -27,6 +27,8 @@ export const newCountLine = z
     reason: z.enum(countReasons).nullish(),
     /** By default now. */
     countedAt: instant.optional(),
+    /** The device was offline, so `systemQty` lacks what was booked up to `countedAt`. */
+    stale: z.boolean().optional(),
     /** The first cost of an item that has none. */
     cost: unitCost.optional(),
   })

@@ -1,7 +1,12 @@
 import type { Access } from '@erp/core/api/endpoint';
-import { seesStock } from '@erp/core/permissions';
+import { seesProfit, seesReports, seesSales, seesStock } from '@erp/core/permissions';
 import type { IconName } from '@/components/ui';
+import { accountsText } from '@/i18n/accounts';
+import { customersText } from '@/i18n/customers';
 import { itemsText } from '@/i18n/items';
+import { journalsText } from '@/i18n/journals';
+import { countsText } from '@/i18n/reconciliations';
+import { reportsText } from '@/i18n/reports';
 import { settingsText } from '@/i18n/settings';
 import { stockText } from '@/i18n/stock';
 
@@ -38,8 +43,45 @@ export const modules: AppModule[] = [
     access: seesStock,
     tabRank: 20,
   },
+  {
+    href: '/reconciliations',
+    title: () => countsText.t('title'),
+    icon: 'clipboard-check-outline',
+    group: 'stock',
+    access: ['stock.adjust'],
+  },
 
   // Money
+  {
+    href: '/customers',
+    title: () => customersText.t('title'),
+    icon: 'account-cash-outline',
+    group: 'money',
+    access: seesSales,
+    tabRank: 45,
+  },
+  {
+    href: '/reports',
+    title: () => reportsText.t('title'),
+    icon: 'chart-box-outline',
+    group: 'money',
+    access: [...seesReports, ...seesProfit],
+    tabRank: 42,
+  },
+  {
+    href: '/accounts',
+    title: () => accountsText.t('title'),
+    icon: 'file-tree-outline',
+    group: 'money',
+    access: ['acct.post'],
+  },
+  {
+    href: '/journals',
+    title: () => journalsText.t('title'),
+    icon: 'book-open-outline',
+    group: 'money',
+    access: ['acct.post'],
+  },
 
   // People
 

@@ -1,3 +1,4 @@
+import { OverdueFigure, ProfitFigure } from '@/components/reports/DashboardFigures';
 import type { Slots } from '@/contexts/slots';
 
 /** What the areas add to the frame. Each is mounted only while a member is signed in. */
@@ -8,7 +9,7 @@ export const slots: Slots = {
 
   background: [],
 
-  dashboardFigures: [],
+  dashboardFigures: [OverdueFigure, ProfitFigure],
 
   dashboardCards: [],
 

@@ -17,9 +17,9 @@ import { getJournal } from './read';
 /** A line of no branch is the whole business's, so only those who work in all branches write one. */
 function branchOfLine(ctx: Context, asked: string | null | undefined) {
   if (asked) return requireBranch(ctx, asked, 'branchId').id;
-  if (worksEverywhere(ctx)) return null;
   const [first, ...others] = ctx.member.branchIds;
   if (first && others.length === 0) return first;
+  if (worksEverywhere(ctx)) return null;
   throw invalid('branchId', 'journal_needs_branch', 'Choose the branch of this journal');
 }
 

@@ -14,6 +14,7 @@ interface Line {
   systemQty: string;
   countedQty: string;
   countedAt: string;
+  stale?: boolean;
 }
 
 type EarlierMove = { itemId: string; qty: string; queued: boolean; counted: boolean };
@@ -47,7 +48,7 @@ async function readEarlierMoves(ctx: Context, branchId: string, lines: readonly 
       move.explains or move.type = 'sale' and exists (select from sales
         where business_id = ${ctx.businessId} and id = move.ref_id and at = queued_at offset 0) as queued
     from ${asRows(lines)}, lateral (
-      select id, qty, type, ref_id, type = 'adjust' and reason = ${EXPLAINED_BY_SALE} as explains
+      select id, qty, type, ref_id, type = 'adjust' and reason is not distinct from ${EXPLAINED_BY_SALE} as explains
       from stock_moves where ${ofLine(ctx, branchId)} and at <= line.counted_at
       order by id desc limit ${MOST_UNSEEN_MOVES}
     ) move
@@ -93,8 +94,12 @@ export async function allowForUnseen<Counted extends Line>(
   }
 
   return lines.map((line) => {
-    const queued = unseenBy(line).filter((move) => move.queued);
-    const sold = greatest(ZERO, sum(queued.map(({ qty }) => qty)).neg());
-    return { ...line, explainedQty: least(sold, unexplainedLoss(line)).toFixed() };
+    const unseen = unseenBy(line);
+    const moved = (queued: boolean) =>
+      sum(unseen.filter((move) => move.queued === queued).map(({ qty }) => qty));
+    const systemQty = line.stale ? moved(false).plus(line.systemQty).toFixed() : line.systemQty;
+    const sold = greatest(ZERO, moved(true).neg());
+    const explained = least(sold, unexplainedLoss({ ...line, systemQty }));
+    return { ...line, systemQty, explainedQty: explained.toFixed() };
   });
 }

@@ -1,0 +1,1 @@
+export { EditAccount as default } from '@/components/accounts/AccountEditor';

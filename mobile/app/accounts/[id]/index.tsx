@@ -1,0 +1,1 @@
+export { AccountLedger as default } from '@/components/accounts/AccountLedger';

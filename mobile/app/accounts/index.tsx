@@ -1,0 +1,1 @@
+export { AccountTree as default } from '@/components/accounts/AccountTree';

@@ -1,0 +1,1 @@
+export { NewAccount as default } from '@/components/accounts/AccountEditor';

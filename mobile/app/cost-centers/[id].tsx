@@ -1,0 +1,1 @@
+export { CostCenterLedger as default } from '@/components/accounts/CostCenters';

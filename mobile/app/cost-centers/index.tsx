@@ -1,0 +1,1 @@
+export { CostCenterList as default } from '@/components/accounts/CostCenters';

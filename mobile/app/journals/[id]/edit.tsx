@@ -1,0 +1,1 @@
+export { EditJournal as default } from '@/components/journals/JournalEditor';

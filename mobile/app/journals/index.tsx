@@ -1,0 +1,1 @@
+export { JournalList as default } from '@/components/journals/JournalList';

@@ -1,0 +1,1 @@
+export { NewJournal as default } from '@/components/journals/JournalEditor';

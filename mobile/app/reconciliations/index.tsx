@@ -1,0 +1,1 @@
+export { CountList as default } from '@/components/reconciliations/CountList';
