@@ -16,6 +16,17 @@ export interface WantedBack {
 
 export const returnableQty = (line: SoldLine) => dec(line.qty).minus(line.returnedQty);
 
+export const canBeReturned = (sale: Sale) =>
+  sale.status !== 'void' && sale.lines.some((line) => returnableQty(line).gt(ZERO));
+
+/** Why a sale cannot be voided, if it cannot. */
+export function voidObstacle(sale: Sale) {
+  if (sale.status === 'void') return 'sale_void';
+  if (sale.number === null) return 'not_a_sale';
+  if (sale.lines.some((line) => ZERO.lt(line.returnedQty))) return 'sale_has_returns';
+  if (!dec(sale.cashAmount).plus(sale.cardAmount).eq(sale.paidAmount)) return 'sale_has_payments';
+}
+
 /** A share of what the line cost the customer. Its last unit takes whatever rounding has left. */
 function refundOf(line: SoldLine, qty: Decimal, places: number) {
   const left = dec(line.total).minus(line.refunded);
@@ -86,11 +97,21 @@ type Settled = Pick<Sale, 'total' | 'paidAmount' | 'writtenOff' | 'cardAmount' |
  * Where a refund goes: first against what is still owed, then against what was written off, and
  * only then to the customer. Unless a method is chosen, the card gets back what the card paid.
  */
-export function settleRefund(sale: Settled, amount: Decimal, method?: 'cash' | 'card') {
+export function settleRefund(
+  sale: Settled,
+  amount: Decimal,
+  places: number,
+  method?: 'cash' | 'card',
+) {
   const debtCancelled = least(amount, dec(sale.total).minus(sale.paidAmount));
   const writeOffCancelled = least(amount.minus(debtCancelled), sale.writtenOff);
   const paidOut = amount.minus(debtCancelled).minus(writeOffCancelled);
   const onCard = greatest(dec(sale.cardAmount).minus(sale.cardRefunded), ZERO);
   const card = method ? (method === 'card' ? paidOut : ZERO) : least(paidOut, onCard);
-  return { debtCancelled, writeOffCancelled, cash: paidOut.minus(card), card };
+  return {
+    debtCancelled: debtCancelled.toFixed(places),
+    writeOffCancelled: writeOffCancelled.toFixed(places),
+    cashAmount: paidOut.minus(card).toFixed(places),
+    cardAmount: card.toFixed(places),
+  };
 }

@@ -59,6 +59,7 @@ export type Shift = z.output<typeof shift>;
 export const shiftDetail = shift.extend({
   saleCount: z.int(),
   cashSales: decimal,
+  debtPayments: decimal,
   cashRefunds: decimal,
   /** Positive into the drawer, negative out of it. */
   moves: z.array(

@@ -25,9 +25,19 @@ export class Connection {
     this.send({ text: `set local app.business_id = ${this.client.escapeLiteral(businessId)}` });
   }
 
+  /** Statements sent in one turn of the event loop leave in one packet. */
+  #dispatch(statement: QueryConfig, values?: unknown[]) {
+    const { stream } = this.client.connection;
+    if (!stream.writableCorked) {
+      stream.cork();
+      process.nextTick(() => stream.uncork());
+    }
+    return this.client.query(statement, values);
+  }
+
   /** Sends a statement without waiting. If it fails, so does the next query, with its error. */
   send(statement: QueryConfig) {
-    const answer = this.client.query(statement);
+    const answer = this.#dispatch(statement);
     answer.catch(() => undefined);
     this.#unanswered.push(answer);
   }
@@ -36,7 +46,7 @@ export class Connection {
     const staged = this.stage.drain(this.#businessId);
     if (staged) this.send(staged);
     const [result] = await Promise.all([
-      this.client.query(statement, values),
+      this.#dispatch(statement, values),
       ...this.#unanswered.splice(0),
     ]);
     return result;

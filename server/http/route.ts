@@ -1,11 +1,13 @@
 import type { Endpoint, InputOf, ReplyOf } from '@erp/core/api/endpoint';
 import type { Permission } from '@erp/core/permissions';
 import type { Request, Response } from 'express';
+import type { z } from 'zod';
 import { findSession, type Session } from '../domains/auth/sessions';
 import { membershipOf } from '../domains/members/membership';
 import { requirePermission } from '../domains/shared/access';
 import { perform, type Context, type Membership } from '../domains/shared/context';
 import { performOnce, type RepeatableCall } from '../domains/shared/once';
+import { together, type Groupable } from '../domains/shared/together';
 import type { Services } from '../services';
 import { admit } from './in-flight';
 import { inputReader } from './input';
@@ -25,7 +27,8 @@ export interface Route {
 export interface Caller extends Membership {
   services: Services;
   session: Session;
-  step: <Result>(work: (ctx: Context) => Promise<Result>) => Promise<Result>;
+  /** One transaction. With `once`, a repeat of that call gets the first result. */
+  step: <Result>(work: (ctx: Context) => Promise<Result>, once?: RepeatableCall) => Promise<Result>;
 }
 
 type For<Access extends Endpoint['access']> = Endpoint & { access: Access };
@@ -68,10 +71,10 @@ export function userRoute<E extends For<'user'>>(
   };
 }
 
-function memberRoute<E extends ForMembers>(
+/** For uploads, downloads, streams and long work, which goes in short steps so that tills never wait. */
+export function steppedRoute<E extends ForMembers>(
   endpoint: E,
   handle: (caller: Caller, input: InputOf<E>, exchange: Exchange) => Answer<E>,
-  { once }: { once: boolean },
 ): Route {
   const { access } = endpoint as ForMembers;
   const read = inputReader(endpoint);
@@ -83,13 +86,11 @@ function memberRoute<E extends ForMembers>(
       const membership = await membershipOf(services, session);
       if (access !== 'member') requirePermission(membership, ...access);
       const input = read(exchange.request);
-      const call = { ...(input as Pick<RepeatableCall, 'body'>), path: exchange.request.path };
-
       const reply = await admit(membership.business.id, async (takeTurn) => {
-        const step: Caller['step'] = (work) =>
+        const step: Caller['step'] = (work, once) =>
           takeTurn(() =>
             once
-              ? performOnce(services, membership, call, work)
+              ? performOnce(services, membership, once, work)
               : perform(services, membership, work),
           );
         return handle({ ...membership, services, session, step }, input, exchange);
@@ -104,12 +105,26 @@ export const route = <E extends ForMembers>(
   endpoint: E,
   handle: (ctx: Context, input: InputOf<E>) => Answer<E>,
 ) =>
-  memberRoute(endpoint, (caller, input) => caller.step(async (ctx) => handle(ctx, input)), {
-    once: endpoint.method === 'POST' && !endpoint.preview,
+  steppedRoute(endpoint, (caller, input, { request }) => {
+    const writes = endpoint.method === 'POST' && !endpoint.preview;
+    const { body } = input as Pick<RepeatableCall, 'body'>;
+    return caller.step(
+      async (ctx) => handle(ctx, input),
+      writes ? { path: request.path, body } : undefined,
+    );
   });
 
-/** For uploads, downloads, streams and long work, which goes in short steps so that tills never wait. */
-export const steppedRoute = <E extends ForMembers>(
-  endpoint: E,
-  handle: (caller: Caller, input: InputOf<E>, exchange: Exchange) => Answer<E>,
-) => memberRoute(endpoint, handle, { once: false });
+/** For a POST so frequent that calls which arrive together should share a transaction. */
+export function groupedRoute<E extends ForMembers, Body extends RepeatableCall['body'], Held>(
+  endpoint: E & { body: z.ZodType<Body> },
+  useCase: Groupable<Body, Held, ReplyOf<E>>,
+) {
+  const performInGroup = together(useCase);
+  return steppedRoute<E>(endpoint, ({ services, business, branches, member }, input, { request }) =>
+    performInGroup(services, {
+      membership: { business, branches, member },
+      path: request.path,
+      body: (input as { body: Body }).body,
+    }),
+  );
+}

@@ -188,6 +188,15 @@ describe('a shift', () => {
     });
   });
 
+  test('expects the debts that were paid into its drawer', async () => {
+    await owner.post(`/sales/${(await sellOnCredit(2)).id}/payments`, {
+      amount: 5,
+      method: 'cash',
+      shiftId,
+    });
+    expect((await owner.get(`/shifts/${shiftId}`)).expected).toBe('55.00');
+  });
+
   test('still counts a queued sale that arrives after its cash-up, and no later one', async () => {
     const queuedAt = server.clock.now().toISOString();
     expect((await owner.post(`/shifts/${shiftId}/close`, { counted: 60 })).difference).toBe(

@@ -82,6 +82,24 @@ describe('a sale', () => {
     expect(await shop.qty(item)).toBe('0');
   });
 
+  test('that shares a transaction with others keeps its own seller, rights and branch', async () => {
+    const item = await shop.addItem({ qty: 15 });
+    const outcomes = await times(30, (index) =>
+      index % 2 ? shop.sell(item, 1, { by }) : shop.sell(item, 2, { branchId: shop.harbour }),
+    );
+    const seen = accepted(outcomes).map(({ sellerId, branchId, lines }) => [
+      sellerId,
+      branchId,
+      lines[0].cost,
+    ]);
+    expect(seen).toEqual(
+      outcomes.map((_, index) =>
+        index % 2 ? [by.userId, shop.main, undefined] : [owner.userId, shop.harbour, '6'],
+      ),
+    );
+    expect([await shop.qty(item), await shop.qty(item, shop.harbour)]).toEqual(['0', '-30']);
+  });
+
   test('beyond stock needs stock.adjust, and the refusal names the branches that have the item', async () => {
     const item = await shop.addItem({ name: 'Rice', qty: 4, branchId: shop.harbour });
     expect((await shop.refusal(() => shop.sell(item, 1, { by }))).message).toBe(

@@ -3,7 +3,6 @@ import { returnPostings } from '@erp/core/rules/return-postings';
 import { eq } from 'drizzle-orm';
 import { returns, sales, sellerDays } from '../../db/schema';
 import type { RowOf } from '../../db/stage';
-import { refused } from '../../failure';
 import { postJournal } from '../journals/post';
 import { findSale, type StoredSale } from '../sales/read';
 import { announceSales } from '../sales/record';
@@ -20,10 +19,6 @@ export async function holdSale(ctx: Context, saleId: string, field?: string) {
   lockAllStock(ctx);
   await findRow(ctx, sales, saleId, 'Sale', { lock: true, field });
   return findSale(ctx, eq(sales.id, saleId));
-}
-
-export function requireStanding(sale: StoredSale) {
-  if (sale.status === 'void') throw refused('sale_void', 'This sale has been voided');
 }
 
 async function settleSale(ctx: Context, sale: StoredSale, taken: ReturnRow) {

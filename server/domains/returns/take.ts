@@ -1,5 +1,5 @@
 import { dec } from '@erp/core/money';
-import { planRefund, settleRefund } from '@erp/core/rules/refunds';
+import { planRefund, settleRefund, voidObstacle } from '@erp/core/rules/refunds';
 import type { NewReturn, Return, TillReversal } from '@erp/core/schemas/returns';
 import { saleLines } from '../../db/schema';
 import { refused } from '../../failure';
@@ -11,7 +11,14 @@ import { audit } from '../shared/audit';
 import type { Context } from '../shared/context';
 import { openDrawer } from '../shifts/drawer';
 import { holdStock } from '../stock/hold';
-import { bookReturn, holdSale, requireStanding, type ReturnRow } from './book';
+import { bookReturn, holdSale, type ReturnRow } from './book';
+
+const obstacles = {
+  sale_void: 'This sale has been voided',
+  not_a_sale: 'An opening debt is written off, not voided',
+  sale_has_returns: 'Part of this sale has been returned: return the rest instead',
+  sale_has_payments: 'This sale has a debt payment or write-off: reverse that first',
+};
 
 async function takeBack(
   ctx: Context,
@@ -34,7 +41,6 @@ async function takeBack(
     });
   }
 
-  const settled = settleRefund(sale, amount, input.method);
   const taken: ReturnRow = {
     id: input.id,
     kind,
@@ -57,10 +63,7 @@ async function takeBack(
     })),
     amount: money(ctx, amount),
     tax: money(ctx, tax),
-    debtCancelled: money(ctx, settled.debtCancelled),
-    writeOffCancelled: money(ctx, settled.writeOffCancelled),
-    cashAmount: money(ctx, settled.cash),
-    cardAmount: money(ctx, settled.card),
+    ...settleRefund(sale, amount, ctx.business.decimals, input.method),
     reason: input.reason ?? null,
     reversalReason: null,
     at: ctx.now,
@@ -79,7 +82,7 @@ async function takeBack(
 export async function takeReturn(ctx: Context, input: NewReturn): Promise<Return> {
   const sale = await holdSale(ctx, input.saleId, 'saleId');
   requireOpenBranch(ctx, input.branchId ?? sale.branchId);
-  requireStanding(sale);
+  if (sale.status === 'void') throw refused('sale_void', obstacles.sale_void);
   const taken = await takeBack(ctx, 'return', sale, input);
 
   const damaged = taken.lines.filter((line) => line.damaged);
@@ -100,21 +103,8 @@ export async function takeReturn(ctx: Context, input: NewReturn): Promise<Return
 export async function voidSale(ctx: Context, saleId: string, input: TillReversal) {
   const sale = await holdSale(ctx, saleId);
   const { id: branchId } = requireOpenBranch(ctx, sale.branchId);
-  requireStanding(sale);
-  if (sale.number === null)
-    throw refused('not_a_sale', 'An opening debt is written off, not voided');
-  if (sale.lines.some((line) => dec(line.returnedQty).gt(0))) {
-    throw refused(
-      'sale_has_returns',
-      'Part of this sale has been returned: return the rest instead',
-    );
-  }
-  if (!dec(sale.cashAmount).plus(sale.cardAmount).eq(sale.paidAmount)) {
-    throw refused(
-      'sale_has_payments',
-      'This sale has a debt payment or write-off: reverse that first',
-    );
-  }
+  const obstacle = voidObstacle(sale);
+  if (obstacle) throw refused(obstacle, obstacles[obstacle]);
 
   const lines = sale.lines.map(({ id, itemId, qty }) => ({ lineId: id, itemId, qty }));
   await takeBack(ctx, 'void', sale, { ...input, lines });

@@ -3,7 +3,7 @@ import { westernDigits } from '@erp/core/rules/typed-text';
 import type { SaleQuery } from '@erp/core/schemas/sales';
 import { and, eq, getTableColumns, gte, isNotNull, lt, lte, or, sql, type SQL } from 'drizzle-orm';
 import { customers, saleLines, sales } from '../../db/schema';
-import { notFound } from '../../failure';
+import { Failure, notFound } from '../../failure';
 import { inBranches, requireBranch } from '../shared/access';
 import type { Context } from '../shared/context';
 import { listPage } from '../shared/paging';
@@ -38,9 +38,13 @@ async function withLines(ctx: Context, found: Awaited<ReturnType<typeof selectSa
 export type StoredSale = Awaited<ReturnType<typeof withLines>>[number];
 
 /** A sale of any branch: the caller decides who may see it. */
-export async function findSale(ctx: Context, which: SQL): Promise<StoredSale> {
+export async function findSale(
+  ctx: Context,
+  which: SQL,
+  missing = () => notFound('Sale'),
+): Promise<StoredSale> {
   const found = await selectSales(ctx).where(own(ctx, sales, which));
-  if (found.length === 0) throw notFound('Sale');
+  if (found.length === 0) throw missing();
   return only(
     await withLines(
       ctx,
@@ -49,8 +53,11 @@ export async function findSale(ctx: Context, which: SQL): Promise<StoredSale> {
   );
 }
 
+const unknownReceipt = () =>
+  new Failure(404, { code: 'unknown_receipt', message: 'No sale has this code' });
+
 export const findSaleByReference = (ctx: Context, reference: string) =>
-  findSale(ctx, eq(sales.reference, readSaleReference(reference)));
+  findSale(ctx, eq(sales.reference, readSaleReference(reference)), unknownReceipt);
 
 export async function getSale(ctx: Context, id: string) {
   const sale = await findSale(ctx, eq(sales.id, id));

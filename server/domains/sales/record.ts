@@ -3,8 +3,6 @@ import { seesSales } from '@erp/core/permissions';
 import { salePostings } from '@erp/core/rules/sale-postings';
 import { saleReference, saleStatus } from '@erp/core/rules/sales';
 import type { NewSale, Sale } from '@erp/core/schemas/sales';
-import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
-import { prepared } from '../../db/connection';
 import { customers, saleLines, sales, sellerDays } from '../../db/schema';
 import type { RowOf } from '../../db/stage';
 import { invalid } from '../../failure';
@@ -15,8 +13,8 @@ import { money } from '../shared/amounts';
 import type { Context } from '../shared/context';
 import { findRow, newId } from '../shared/rows';
 import { drawerOfSale } from '../shifts/drawer';
-import { holdStock } from '../stock/hold';
 import { moveStock } from '../stock/move';
+import type { Counter } from './counter';
 import { judgeSale } from './departures';
 import { recordExceptions } from './exceptions';
 import { originOf } from './origin';
@@ -24,22 +22,6 @@ import { priceSale, type PricedSale } from './pricing';
 
 export const announceSales = (ctx: Context, branchId: string) =>
   ctx.announce({ topic: 'sales' }, { anyOf: seesSales, branchId });
-
-const lastNumber = prepared((db) =>
-  db
-    .select({ number: sales.number })
-    .from(sales)
-    .where(
-      and(
-        eq(sales.businessId, sql.placeholder('businessId')),
-        eq(sales.branchId, sql.placeholder('branchId')),
-        isNotNull(sales.number),
-      ),
-    )
-    .orderBy(desc(sales.number))
-    .limit(1)
-    .prepare('last_sale_number'),
-);
 
 const lineRows = (ctx: Context, saleId: string, priced: PricedSale): RowOf<typeof saleLines>[] =>
   priced.lines.map(({ line: { item, qty, price, taxRate }, discount, tax, total }) => ({
@@ -73,7 +55,7 @@ const amountColumns = (ctx: Context, { paid, ...priced }: PricedSale) => ({
   status: paid.credit.gt(ZERO) ? ('open' as const) : ('paid' as const),
 });
 
-export async function recordSale(ctx: Context, input: NewSale): Promise<Sale> {
+export async function recordSale(ctx: Context, counter: Counter, input: NewSale): Promise<Sale> {
   const { id, branchId, payment, customerId = null } = input;
   requireOpenBranch(ctx, branchId);
   const { seller, at, date, queuedAt } = await originOf(ctx, input);
@@ -85,12 +67,8 @@ export async function recordSale(ctx: Context, input: NewSale): Promise<Sale> {
     ? await findRow(ctx, customers, customerId, 'Customer', { field: 'customerId' })
     : undefined;
 
-  // Holding the branch's stock also keeps its numbers in order. Both reads share one round trip.
-  const [stock, [last]] = await Promise.all([
-    holdStock(ctx, [branchId], input.lines),
-    lastNumber(ctx.db).execute({ businessId: ctx.businessId, branchId }),
-  ]);
-  const number = (last?.number ?? 0) + 1;
+  const { stock } = counter;
+  const number = counter.takeNumber(branchId);
   const priced = priceSale(ctx, stock, input);
   const departures = await judgeSale(ctx, seller, stock, input, priced);
 

@@ -41,7 +41,8 @@ const days = new LRUCache<string, string, { timeZone: string; now: Date }>({
   memoMethod: (_key, _stale, { context }) => dayIn(context.timeZone, context.now),
 });
 
-async function attempt<Scope extends Premises, Result>(
+/** Runs a use case in one transaction, then its announcements and follow-up steps. */
+export async function attempt<Scope extends Premises, Result>(
   services: Services,
   scope: Scope,
   work: (ctx: Scope & Moment) => Promise<Result>,

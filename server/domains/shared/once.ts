@@ -14,6 +14,19 @@ export interface RepeatableCall {
 export const idReused = () =>
   refused('id_reused', 'This id was already used for a different request', { field: 'id' });
 
+// A till that gave up waiting adds `queuedAt` to its retry.
+const fingerprintOf = ({ path, body }: RepeatableCall) =>
+  hash('sha256', path + JSON.stringify({ ...body, queuedAt: undefined }), 'base64url');
+
+/** Uses up a call's id. The transaction fails if it was used before. */
+export function recordReply<Result>(ctx: Context, call: RepeatableCall, result: Result) {
+  const reply = JSON.stringify(result);
+  ctx.stage.insert(requests, [
+    { id: call.body.id, fingerprint: fingerprintOf(call), reply, by: ctx.member.userId },
+  ]);
+  return result;
+}
+
 /**
  * Performs a call once, however often it is sent. A repeat is rare, so none is looked for until
  * the work fails: at the latest, on recording its id a second time.
@@ -21,24 +34,18 @@ export const idReused = () =>
 export async function performOnce<Result>(
   services: Services,
   membership: Membership,
-  { path, body }: RepeatableCall,
+  call: RepeatableCall,
   work: (ctx: Context) => Promise<Result>,
 ): Promise<Result> {
-  const { id } = body;
+  const { id } = call.body;
   const by = membership.member.userId;
-  // A till that gave up waiting adds `queuedAt` to its retry.
-  const fingerprint = hash(
-    'sha256',
-    path + JSON.stringify({ ...body, queuedAt: undefined }),
-    'base64url',
-  );
 
   async function firstReply(tx: Transaction) {
     const [first] = await tx.db
       .select()
       .from(requests)
       .where(byId(tx, requests, id));
-    if (first && first.fingerprint !== fingerprint) throw idReused();
+    if (first && first.fingerprint !== fingerprintOf(call)) throw idReused();
     return first && { by: first.by, result: JSON.parse(first.reply) as Result };
   }
 
@@ -48,9 +55,7 @@ export async function performOnce<Result>(
       const first = tried ? await firstReply(ctx) : undefined;
       if (first) return first.result;
       tried = true;
-      const result = await work(ctx);
-      ctx.stage.insert(requests, [{ id, fingerprint, reply: JSON.stringify(result), by }]);
-      return result;
+      return recordReply(ctx, call, await work(ctx));
     });
   } catch (error) {
     if (!(error instanceof Failure)) throw error;

@@ -1,7 +1,7 @@
 import { sum } from '@erp/core/money';
 import type { ShiftQuery } from '@erp/core/schemas/shifts';
 import { count, eq, getTableColumns, isNotNull, isNull } from 'drizzle-orm';
-import { drawerMoves, returns, sales, shifts } from '../../db/schema';
+import { debtPayments, drawerMoves, returns, sales, shifts } from '../../db/schema';
 import { notFound } from '../../failure';
 import { inBranches, requireBranch } from '../shared/access';
 import { money } from '../shared/amounts';
@@ -46,19 +46,29 @@ export async function getShift(ctx: Context, id: string) {
       .from(returns)
       .where(own(ctx, returns, eq(returns.shiftId, id))),
   );
+  const collected = only(
+    await ctx.db
+      .select({ cash: total(debtPayments.amount) })
+      .from(debtPayments)
+      .where(own(ctx, debtPayments, eq(debtPayments.shiftId, id))),
+  );
   const moves = await ctx.db
     .select({ ...getTableColumns(drawerMoves), byName: nameOfUser(ctx, drawerMoves.by) })
     .from(drawerMoves)
     .where(own(ctx, drawerMoves, eq(drawerMoves.shiftId, id)))
     .orderBy(drawerMoves.at);
 
-  const expected = sum([shift.openingFloat, sold.cash, ...moves.map(({ amount }) => amount)]).minus(
-    refunded.cash,
-  );
+  const expected = sum([
+    shift.openingFloat,
+    sold.cash,
+    collected.cash,
+    ...moves.map(({ amount }) => amount),
+  ]).minus(refunded.cash);
   return {
     ...shift,
     saleCount: sold.count,
     cashSales: money(ctx, sold.cash),
+    debtPayments: money(ctx, collected.cash),
     cashRefunds: money(ctx, refunded.cash),
     moves,
     expected: money(ctx, expected),

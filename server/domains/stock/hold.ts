@@ -29,19 +29,19 @@ const itemsWithLevels = prepared((db) =>
       },
       level: levelColumns,
     })
-    .from(items)
+    .from(
+      sql`unnest(${sql.placeholder('itemIds')}::uuid[], ${sql.placeholder('branchIds')}::uuid[]) as wanted(item, branch)`,
+    )
+    .innerJoin(
+      items,
+      and(eq(items.businessId, sql.placeholder('businessId')), eq(items.id, sql`wanted.item`)),
+    )
     .leftJoin(
       stockLevels,
       and(
         eq(stockLevels.businessId, items.businessId),
         eq(stockLevels.itemId, items.id),
-        sql`(${stockLevels.branchId} = any(${sql.placeholder('branchIds')})) is not false`,
-      ),
-    )
-    .where(
-      and(
-        eq(items.businessId, sql.placeholder('businessId')),
-        sql`${items.id} = any(${sql.placeholder('itemIds')})`,
+        sql`(${stockLevels.branchId} = wanted.branch) is not false`,
       ),
     )
     .prepare('items_with_levels'),
@@ -67,7 +67,7 @@ export interface HeldStock {
 export async function holdStock(
   tx: Transaction,
   where: readonly string[] | 'everywhere',
-  wanted: readonly { itemId: string }[],
+  wanted: readonly { itemId: string; onlyIn?: string }[],
 ): Promise<HeldStock> {
   const everywhere = where === 'everywhere';
   if (everywhere) lockAllStock(tx);
@@ -77,10 +77,13 @@ export async function holdStock(
       { sharing: ALL_STOCK },
     );
 
+  const places = wanted.flatMap(({ itemId, onlyIn }) =>
+    (everywhere ? [null] : onlyIn ? [onlyIn] : where).map((branchId) => ({ itemId, branchId })),
+  );
   const rows = await itemsWithLevels(tx.db).execute({
     businessId: tx.businessId,
-    branchIds: everywhere ? null : where,
-    itemIds: [...new Set(wanted.map(({ itemId }) => itemId))],
+    itemIds: places.map(({ itemId }) => itemId),
+    branchIds: places.map(({ branchId }) => branchId),
   });
   const held = new Map<string, HeldItem>();
   for (const { item, level } of rows) {
