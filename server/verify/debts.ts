@@ -13,7 +13,8 @@ export const debtChecks: Check[] = [
         join debt_payments p on p.business_id = a.business_id and p.id = a.payment_id
         where a.business_id = ${businessId} and p.reversed_at is null
         union all
-        select sale_id, debt_cancelled from returns where business_id = ${businessId}
+        select sale_id, debt_cancelled from returns
+        where business_id = ${businessId} and kind <> 'void'
       ) parts
       group by sale_id having sum(amount) <> 0`,
   },
