@@ -1,5 +1,6 @@
+import { createHash } from 'node:crypto';
 import fs from 'node:fs/promises';
-import { join } from 'node:path';
+import { join, relative, sep } from 'node:path';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { run } from './lib/run.js';
@@ -16,7 +17,25 @@ async function compress(file) {
   await fs.writeFile(`${file}.gz`, await promisify(zlib.gzip)(bytes, { level: 9 }));
 }
 
+/** The service worker keeps every file of the build, so that the app opens with no network. */
+async function addServiceWorker() {
+  const files = (await fs.readdir(draft, { recursive: true, withFileTypes: true }))
+    .filter((entry) => entry.isFile())
+    .map(
+      ({ parentPath, name }) => `/${relative(draft, join(parentPath, name)).replaceAll(sep, '/')}`,
+    );
+  // The other files are named by their content.
+  const page = await fs.readFile(join(draft, 'index.html'));
+  const name = createHash('sha256').update(page).update(files.join()).digest('hex');
+  const worker = await fs.readFile('mobile/service-worker.js', 'utf8');
+  await fs.writeFile(
+    join(draft, 'service-worker.js'),
+    `const BUILD = ${JSON.stringify({ name, files })};\n${worker}`,
+  );
+}
+
 run('expo export --platform web --output-dir .expo/web-export', { cwd: 'mobile', quiet: true });
+await addServiceWorker();
 const names = (await fs.readdir(draft, { recursive: true })).filter((name) =>
   COMPRESSIBLE.test(name),
 );

@@ -7,8 +7,10 @@ import { itemsText } from '@/i18n/items';
 import { journalsText } from '@/i18n/journals';
 import { countsText } from '@/i18n/reconciliations';
 import { reportsText } from '@/i18n/reports';
+import { salesText } from '@/i18n/sales';
 import { settingsText } from '@/i18n/settings';
 import { stockText } from '@/i18n/stock';
+import { tillText } from '@/i18n/till';
 
 export const moduleGroups = ['sell', 'stock', 'money', 'people', 'work', 'business'] as const;
 
@@ -25,6 +27,22 @@ export interface AppModule {
 /** Drives the dashboard's tiles (in this order within a group), the tabs and "No access". */
 export const modules: AppModule[] = [
   // Selling
+  {
+    href: '/pos',
+    title: () => tillText.t('title'),
+    icon: 'cash-register',
+    group: 'sell',
+    access: ['pos.sell'],
+    tabRank: 10,
+  },
+  {
+    href: '/sales',
+    title: () => salesText.t('title'),
+    icon: 'receipt-text-outline',
+    group: 'sell',
+    access: seesSales,
+    tabRank: 30,
+  },
 
   // Stock
   {

@@ -1,13 +1,16 @@
 import { OverdueFigure, ProfitFigure } from '@/components/reports/DashboardFigures';
+import { KeepInStep } from '@/components/sync/KeepInStep';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { ScaleLabelSetting } from '@/components/till/ScaleLabelSetting';
 import type { Slots } from '@/contexts/slots';
 
 /** What the areas add to the frame. Each is mounted only while a member is signed in. */
 export const slots: Slots = {
-  banners: [],
+  banners: [SyncBanner],
 
   headerActions: [],
 
-  background: [],
+  background: [KeepInStep],
 
   dashboardFigures: [OverdueFigure, ProfitFigure],
 
@@ -15,5 +18,5 @@ export const slots: Slots = {
 
   itemSections: [],
 
-  settingsSections: [],
+  settingsSections: [ScaleLabelSetting],
 };

@@ -3,7 +3,7 @@ import type { Tokens } from '@erp/core/schemas/auth';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { call } from './api';
 import { createApiClient, memoryVault } from './api/client';
-
+import { forgetPin } from './pins';
 import { serverAddress } from './preferences';
 import { refreshQueries } from './query-client';
 import { activateUser, forgetUser, storeProfile, useSessions, vaultOf } from './sessions';
@@ -15,6 +15,8 @@ const clientWith = (tokens: Tokens | null) =>
 export async function openSession({ token, refreshToken }: Tokens) {
   const profile = await clientWith({ token, refreshToken }).call(meApi.get);
   await vaultOf(profile.user.id).write({ token, refreshToken });
+  // An emailed code is the way past a forgotten or blocked PIN.
+  await forgetPin(profile.user.id);
   storeProfile(profile);
   activateUser(profile.user.id);
 }

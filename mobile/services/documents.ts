@@ -1,5 +1,5 @@
 import { colors } from '../constants/tokens';
-import { currentLanguage, directionOf } from '../i18n';
+import { currentLanguage, directionOf, type Language } from '../i18n';
 
 /** Markup that is safe to print. Only the `html` tag makes it. */
 class Html {
@@ -76,25 +76,39 @@ const styleSheet = new Html(`<style>
 </style>`);
 
 export interface PrintedDocument {
-  /** Also the name of the PDF. */
   title: string;
+  /** The name of the PDF; by default the title. */
+  fileName?: string;
+  /** By default the app's. */
+  language?: Language;
   subtitle?: string;
   business: { name: string; address?: string | null; phone?: string | null };
   body: Html;
   /** A narrow receipt roll in place of a page. */
   roll?: boolean;
+  /** The paper in millimetres; by default the printer's own. */
+  sheet?: { width: number; height: number };
 }
 
+/** A roll printer leaves this much of its paper's width blank. */
+const ROLL_EDGES_MM = 10;
+
+const sheetStyle = ({ width, height }: NonNullable<PrintedDocument['sheet']>) =>
+  new Html(`<style>
+  @page { size: ${width}mm ${height}mm; }
+  .roll { max-width: ${width - ROLL_EDGES_MM}mm; }
+</style>`);
+
 /** The page that every receipt, payslip and report is printed on. */
-export function layOutDocument({ title, subtitle, business, body, roll }: PrintedDocument) {
-  const language = currentLanguage();
+export function layOutDocument(printed: PrintedDocument) {
+  const { title, subtitle, business, body, roll, sheet, language = currentLanguage() } = printed;
   return html`<!doctype html>
     <html lang="${language}" dir="${directionOf(language)}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${title}</title>
-        ${styleSheet}
+        ${styleSheet} ${sheet && sheetStyle(sheet)}
       </head>
       <body class="${roll && 'roll'}">
         <header>

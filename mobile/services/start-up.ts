@@ -1,4 +1,5 @@
 import { addFormats } from '@/i18n';
+import { keepOfflineCopy } from '@/platform/offline-copy';
 import { onOtherTabWrite } from '@/platform/tabs';
 import { watchConnection } from './connection';
 import { currentFormat } from './current-format';
@@ -13,4 +14,5 @@ export async function startUp() {
   addFormats(currentFormat);
   watchConnection();
   await loadLanguage();
+  keepOfflineCopy();
 }

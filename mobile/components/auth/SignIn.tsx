@@ -1,6 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { goHome } from '@/components/layout';
+import { ReturningSellers } from '@/components/pin';
 import { useText } from '@/i18n';
 import { authText } from '@/i18n/auth';
 import { commonText } from '@/i18n/common';
@@ -24,6 +25,7 @@ export function SignIn() {
     </AuthCard>
   ) : (
     <AuthCard title={common('appName')} text={t('signInHelp')}>
+      <ReturningSellers />
       <EmailStep email={email} onSent={(address) => setProgress({ email: address, sent: true })} />
       <LanguageSwitch />
       <ServerAddress />

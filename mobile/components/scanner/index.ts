@@ -1,2 +1,3 @@
+export * from './KeyboardScanner';
 export * from './ScanDialog';
 export * from './Viewfinder';

@@ -1,0 +1,1 @@
+export { SaleRoute as default } from '@/components/sales/SaleDetail';

@@ -1,0 +1,2 @@
+export { confirmPin } from './prompts';
+export * from './Sellers';

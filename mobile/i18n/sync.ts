@@ -1,0 +1,83 @@
+import { defineText } from '.';
+
+export const syncText = defineText('sync', {
+  en: {
+    title: 'Sync',
+    offline: 'Offline – will sync',
+    syncing: 'Syncing',
+    waitingCount: '{{count}} waiting',
+    parkedCount: { one: '1 entry could not sync', other: '{{count}} entries could not sync' },
+    review: 'Review',
+    waiting: 'Waiting',
+    waitingHelp: 'These are safe on this device, and go by themselves once the server answers.',
+    parked: 'Needs attention',
+    synced: 'Everything is synced',
+    syncedHelp: 'Without a network you can keep selling. Sales wait here until it is back.',
+    syncNow: 'Sync now',
+    stillWaiting: 'The server is not answering yet. Nothing is lost.',
+    'kind.sale': 'Sale {{name}}',
+    'kind.customer': 'New customer: {{name}}',
+    'kind.item': 'New item: {{name}}',
+    signedOut: '{{name}} is signed out',
+    'advice.signIn':
+      'It goes when they sign in on this device. Someone who may void sales can also send it.',
+    'advice.access':
+      'Give {{name}} access again and retry, or have someone who may void sales send it from this device.',
+    'advice.missingItem':
+      'An item was deleted after it was sold. Restoring it books the sale as it was printed.',
+    'advice.dueDate': "This device's clock was wrong. Choose a new due date.",
+    'advice.branch': 'Reopen the branch in Settings, then try again.',
+    'advice.other': 'It stays on this device. Put the cause right, then try again.',
+    sendAsMe: 'Send for them',
+    sendAllAsMe: 'Send all',
+    restoreItem: 'Restore the item and send',
+    changeDueDate: 'Change the due date',
+    unreadable: {
+      one: '1 entry cannot be read by this version of the app. It is kept: update the app to send it.',
+      other:
+        '{{count}} entries cannot be read by this version of the app. They are kept: update the app to send them.',
+    },
+  },
+  ar: {
+    title: 'المزامنة',
+    offline: 'دون اتصال – ستتم المزامنة',
+    syncing: 'جارٍ المزامنة',
+    waitingCount: '{{count}} بالانتظار',
+    parkedCount: {
+      one: 'تعذّرت مزامنة عملية واحدة',
+      two: 'تعذّرت مزامنة عمليتين',
+      few: 'تعذّرت مزامنة {{count}} عمليات',
+      other: 'تعذّرت مزامنة {{count}} عملية',
+    },
+    review: 'مراجعة',
+    waiting: 'بالانتظار',
+    waitingHelp: 'هذه العمليات محفوظة على الجهاز، وتُرسل تلقائيًا عندما يستجيب الخادم.',
+    parked: 'تحتاج إلى تدخّل',
+    synced: 'تمت مزامنة كل شيء',
+    syncedHelp: 'يمكنك مواصلة البيع دون شبكة، وتنتظر الفواتير هنا حتى تعود.',
+    syncNow: 'زامن الآن',
+    stillWaiting: 'لم يستجب الخادم بعد. لم يضع شيء.',
+    'kind.sale': 'فاتورة \u2066{{name}}\u2069',
+    'kind.customer': 'عميل جديد: {{name}}',
+    'kind.item': 'صنف جديد: {{name}}',
+    signedOut: 'انتهت جلسة {{name}}',
+    'advice.signIn':
+      'تُرسل عند تسجيل دخوله على هذا الجهاز. ويمكن أن يرسلها من يملك صلاحية إلغاء الفواتير.',
+    'advice.access':
+      'أعد الصلاحية إلى {{name}} وحاول مجددًا، أو ليرسلها من هذا الجهاز من يملك صلاحية إلغاء الفواتير.',
+    'advice.missingItem': 'حُذف صنف بعد بيعه. استعادته تسجّل الفاتورة كما طُبعت.',
+    'advice.dueDate': 'كانت ساعة هذا الجهاز غير صحيحة. اختر تاريخ استحقاق جديدًا.',
+    'advice.branch': 'أعد فتح الفرع من الإعدادات، ثم حاول مرة أخرى.',
+    'advice.other': 'تبقى العملية على هذا الجهاز. عالج السبب ثم حاول مرة أخرى.',
+    sendAsMe: 'إرسال بالنيابة',
+    sendAllAsMe: 'إرسال الكل',
+    restoreItem: 'استعادة الصنف والإرسال',
+    changeDueDate: 'تغيير تاريخ الاستحقاق',
+    unreadable: {
+      one: 'لا يقرأ هذا الإصدار عملية واحدة. وهي محفوظة: حدّث التطبيق لإرسالها.',
+      two: 'لا يقرأ هذا الإصدار عمليتين. وهما محفوظتان: حدّث التطبيق لإرسالهما.',
+      few: 'لا يقرأ هذا الإصدار {{count}} عمليات. وهي محفوظة: حدّث التطبيق لإرسالها.',
+      other: 'لا يقرأ هذا الإصدار {{count}} عملية. وهي محفوظة: حدّث التطبيق لإرسالها.',
+    },
+  },
+});
