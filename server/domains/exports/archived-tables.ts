@@ -2,7 +2,7 @@ import type { Cell } from '@erp/core/rules/imports/table';
 import { eq, getTableColumns, getTableName, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { keyFields } from '../../db/bulk-write';
-import { employees } from '../../db/schema';
+import { employees, reviews, staffNotes } from '../../db/schema';
 import { businessTables, type BusinessTable } from '../../db/tables';
 import type { Context } from '../shared/context';
 import { listPage } from '../shared/paging';
@@ -20,9 +20,8 @@ export const archivedTables = businessTables.filter(
 function notAboutCaller(ctx: Context, table: BusinessTable) {
   const { employeeId, reviewId } = getTableColumns(table);
   const self = sql`(select id from ${employees} where ${own(ctx, employees, eq(employees.userId, ctx.member.userId))})`;
-  if (['reviews', 'staff_notes'].includes(getTableName(table)))
-    return sql`${employeeId} not in ${self}`;
-  const ownReviews = sql`(select id from reviews where business_id = ${ctx.businessId} and employee_id in ${self})`;
+  if (table === reviews || table === staffNotes) return sql`${employeeId} not in ${self}`;
+  const ownReviews = sql`(select id from ${reviews} where ${own(ctx, reviews)} and employee_id in ${self})`;
   return reviewId && sql`(${reviewId} in ${ownReviews}) is not true`;
 }
 
