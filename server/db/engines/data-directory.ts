@@ -29,7 +29,7 @@ export async function buildCluster(folder: string, make: (draft: string) => Prom
   try {
     discard();
     await make(draft);
-    fs.writeFileSync(join(draft, FORMAT_FILE), `${DATA_FORMAT}\n`);
+    recordFormat(draft);
     publishFolder(draft, folder);
   } finally {
     discard();
@@ -41,6 +41,10 @@ export async function ensureCluster(folder: string) {
   if (fs.existsSync(folder)) return;
   const child = new URL('./create-cluster.child', import.meta.url);
   await buildCluster(folder, (draft) => runInChild(child, draft));
+}
+
+export function recordFormat(folder: string) {
+  fs.writeFileSync(join(folder, FORMAT_FILE), `${DATA_FORMAT}\n`);
 }
 
 export function checkFormat(folder: string) {

@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { PGlite } from '@electric-sql/pglite';
-import { DATA_FORMAT } from '../../db/engines/data-directory';
+import { clusterFolder, DATA_FORMAT, recordFormat } from '../../db/engines/data-directory';
 import { withConnection } from '../../db/engines/driver';
 import { startParams } from '../../db/engines/durable-pglite';
 import { engineOver, migratePglite } from '../../db/engines/embedded';
@@ -19,7 +19,7 @@ export const testServerUrl =
 
 /** A migrated cluster, kept between runs because making one takes seconds. */
 async function template() {
-  const hashes = knownMigrations().map(({ hash }) => hash);
+  const hashes = knownMigrations().map(({ hash, folderMillis }) => hash + folderMillis);
   const key = createHash('sha256').update(hashes.join()).digest('hex').slice(0, 16);
   const file = fileURLToPath(new URL(`../../../.cache/${DATA_FORMAT}-${key}.tar`, import.meta.url));
   if (!fs.existsSync(file)) {
@@ -40,6 +40,13 @@ export async function openInMemory(): Promise<Engine> {
   const pglite = await PGlite.create({ loadDataDir: await template(), ...small });
   await migratePglite(pglite);
   return engineOver(pglite);
+}
+
+/** Puts a migrated cluster in a data folder, far sooner than a first start would. */
+export async function copyTemplateTo(dataDir: string) {
+  const folder = clusterFolder(dataDir);
+  await (await PGlite.create(folder, { loadDataDir: await template(), ...small })).close();
+  recordFormat(folder);
 }
 
 /** An empty database on the given server. */
