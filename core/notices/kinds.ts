@@ -1,3 +1,4 @@
+import { namePeriod } from '../rules/review-periods';
 import * as areas from './areas';
 import { fillIn } from './wording';
 import type { Language, NoticeFormats, NoticeText, NoticeTexts, NoticeValues } from './wording';
@@ -16,5 +17,8 @@ export function wordNotice(
   formats?: NoticeFormats,
 ): NoticeText {
   const { title, body } = noticeTexts[kind]?.[language] ?? { title: kind, body: '' };
-  return { title: fillIn(title, values, formats), body: fillIn(body, values, formats) };
+  const period =
+    values.period && namePeriod(String(values.period), language, formats?.month ?? String);
+  const shown = period ? { ...values, period } : values;
+  return { title: fillIn(title, shown, formats), body: fillIn(body, shown, formats) };
 }

@@ -71,3 +71,18 @@ export function rangeBefore({ from, to }: DayRange): DayRange {
   const months = monthNumber(to) - monthNumber(from) + 1;
   return { from: firstDayOf(shiftMonth(monthOf(from), -months)), to: dayBefore };
 }
+
+const ARABIC_ORDINALS = ['الأول', 'الثاني', 'الثالث', 'الرابع'];
+
+/** A period in words, for screens and notices alike. */
+export function namePeriod(
+  period: string,
+  language: 'en' | 'ar',
+  nameMonth: (month: string) => string,
+) {
+  const { kind, year, part } = partsOfPeriod(period);
+  if (kind === 'year') return year;
+  if (kind === 'month') return nameMonth(period);
+  if (language === 'en') return `${kind === 'quarter' ? 'Q' : 'H'}${part} ${year}`;
+  return `${kind === 'quarter' ? 'الربع' : 'النصف'} ${ARABIC_ORDINALS[part - 1]} ${year}`;
+}

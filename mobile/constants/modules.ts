@@ -8,6 +8,7 @@ import { journalsText } from '@/i18n/journals';
 import { countsText } from '@/i18n/reconciliations';
 import { reportsText } from '@/i18n/reports';
 import { salesText } from '@/i18n/sales';
+import { reviewsText } from '@/i18n/reviews';
 import { settingsText } from '@/i18n/settings';
 import { stockText } from '@/i18n/stock';
 import { tillText } from '@/i18n/till';
@@ -102,6 +103,13 @@ export const modules: AppModule[] = [
   },
 
   // People
+  {
+    href: '/reviews',
+    title: () => reviewsText.t('title'),
+    icon: 'star-check-outline',
+    group: 'people',
+    access: 'member',
+  },
 
   // Projects and production
 

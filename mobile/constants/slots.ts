@@ -2,6 +2,7 @@ import { OverdueFigure, ProfitFigure } from '@/components/reports/DashboardFigur
 import { KeepInStep } from '@/components/sync/KeepInStep';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { ScaleLabelSetting } from '@/components/till/ScaleLabelSetting';
+import { ReviewsFigure } from '@/components/reviews/ToDo';
 import type { Slots } from '@/contexts/slots';
 
 /** What the areas add to the frame. Each is mounted only while a member is signed in. */
@@ -12,7 +13,7 @@ export const slots: Slots = {
 
   background: [KeepInStep],
 
-  dashboardFigures: [OverdueFigure, ProfitFigure],
+  dashboardFigures: [OverdueFigure, ProfitFigure, ReviewsFigure],
 
   dashboardCards: [],
 

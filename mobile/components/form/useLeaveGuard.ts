@@ -4,12 +4,16 @@ import { askBeforeClosing } from '@/platform/tabs';
 import { confirmDiscard } from '../overlays';
 
 /** Asks before the screen, or the browser tab, is left with something unsaved. */
-export function useLeaveGuard(unsaved: boolean, stillUnsaved = () => true) {
+export function useLeaveGuard(
+  unsaved: boolean,
+  stillUnsaved = (): boolean | Promise<boolean> => true,
+) {
   const navigation = useNavigation();
   usePreventRemove(unsaved, ({ data }) => {
-    const leave = () => navigation.dispatch(data.action);
-    if (stillUnsaved()) void confirmDiscard().then((discard) => discard && leave());
-    else leave();
+    async function leaveIfSafe() {
+      if (!(await stillUnsaved()) || (await confirmDiscard())) navigation.dispatch(data.action);
+    }
+    void leaveIfSafe();
   });
   useEffect(() => (unsaved ? askBeforeClosing() : undefined), [unsaved]);
 }

@@ -9,6 +9,8 @@ export const CALL_TIMEOUT_MS = 15_000;
 export interface CallOptions {
   signal?: AbortSignal;
   timeoutMs?: number;
+  /** For a write that changes nothing else on show, such as a draft saved while typing. */
+  quiet?: boolean;
   /** The multipart body of an upload. */
   form?: FormData;
   /** For a reply that is not JSON. */
@@ -109,7 +111,7 @@ export function createApiClient(options: ClientOptions) {
   async function send<E extends Endpoint>(endpoint: E, request: AnyRequest = {}) {
     const attempt = (token?: string) => exchange<ReplyOf<E>>(endpoint, request, token);
     const reply = await (endpoint.access === 'public' ? attempt() : withToken(attempt));
-    if (endpoint.method !== 'GET' && !endpoint.preview) options.onWritten?.();
+    if (endpoint.method !== 'GET' && !endpoint.preview && !request.quiet) options.onWritten?.();
     return reply;
   }
 

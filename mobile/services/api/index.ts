@@ -1,5 +1,7 @@
 import type { Endpoint, ReplyOf, RequestOf } from '@erp/core/api/endpoint';
+import type { Page } from '@erp/core/schemas/common';
 import { v4 as newId } from 'uuid';
+import type { z } from 'zod';
 import { activeClient } from '../sessions';
 import type { AnyRequest, ApiClient, CallOptions, RequestArgs } from './client';
 
@@ -40,4 +42,23 @@ export async function write<E extends Endpoint>(
   const reply = await send(endpoint, { ...request, body: { id, ...request.body } });
   idsToRetry.delete(submission);
   return reply;
+}
+
+/** Every row of a list, over all its pages. */
+export async function readAll<E extends Endpoint & { reply: z.ZodType<Page<unknown>> }>(
+  endpoint: E,
+  ...[typed]: RequestArgs<RequestOf<E>>
+) {
+  const request = (typed ?? {}) as AnyRequest;
+  const rows: ReplyOf<E>['items'][number][] = [];
+  let cursor: string | null | undefined;
+  while (cursor !== null) {
+    const page = await send(endpoint, {
+      ...request,
+      query: { ...request.query, limit: 500, cursor },
+    });
+    rows.push(...page.items);
+    cursor = page.nextCursor;
+  }
+  return rows;
 }

@@ -89,17 +89,24 @@ export async function beginStep(ctx: Context, id: string, step: ReviewStep) {
   return review;
 }
 
+/** A `typing` change is told only to those who write that part, not to the whole branch. */
 export async function changeReview(
   ctx: Context,
   review: FoundReview,
-  work: 'open' | 'private',
+  work: 'open' | 'private' | 'typing',
   changes: Partial<typeof reviews.$inferInsert>,
 ) {
   await ctx.db
     .update(reviews)
     .set(changes)
     .where(byId(ctx, reviews, review.id));
-  announceAbout(ctx, review, work);
+  if (work !== 'typing') return announceAbout(ctx, review, work);
+  const others = review.own ? [] : [review.reviewerId, review.editedBy];
+  const userIds = [
+    ctx.member.userId,
+    ...others.flatMap((id) => (id && id !== review.userId ? id : [])),
+  ];
+  ctx.announce({ topic: 'reviews' }, { userIds });
 }
 
 type Identified = Pick<FoundReview, 'id' | 'employeeId' | 'employeeName' | 'userId' | 'period'>;

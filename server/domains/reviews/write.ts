@@ -106,7 +106,7 @@ export async function updateReview(ctx: Context, id: string, input: ReviewChange
   const ratedScore = quick
     ? (score?.toFixed(2) ?? review.ratedScore)
     : weightedScoreOf(review.criteria, changes.ratings ?? review.ratings);
-  await changeReview(ctx, review, 'private', {
+  await changeReview(ctx, review, review.status === 'draft' ? 'typing' : 'private', {
     ...changes,
     ratedScore,
     weightedScore: ratedScore,
@@ -122,7 +122,7 @@ export async function updateSelfReview(ctx: Context, id: string, changes: SelfCh
   const review = await beginStep(ctx, id, 'writeSelf');
   requireFitting(review, changes.ratings);
   requireRevision(changes.revision, review.selfRevision);
-  await changeReview(ctx, review, 'open', {
+  await changeReview(ctx, review, 'typing', {
     selfRatings: changes.ratings,
     selfNote: changes.note,
     selfRevision: review.selfRevision + 1,

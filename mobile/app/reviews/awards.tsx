@@ -1,0 +1,1 @@
+export { AwardList as default } from '@/components/reviews/outcomes/AwardList';

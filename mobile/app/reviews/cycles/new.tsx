@@ -1,0 +1,1 @@
+export { NewCycle as default } from '@/components/reviews/cycles/NewCycle';

@@ -1,0 +1,4 @@
+import { withRouteId } from '@/components/layout';
+import { GiveFeedback } from '@/components/reviews/GiveFeedback';
+
+export default withRouteId(GiveFeedback);

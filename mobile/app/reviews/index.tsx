@@ -1,0 +1,1 @@
+export { ReviewsHome as default } from '@/components/reviews/ReviewsHome';

@@ -1,0 +1,1 @@
+export { NewReview as default } from '@/components/reviews/NewReview';

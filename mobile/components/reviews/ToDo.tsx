@@ -1,0 +1,84 @@
+import { awardsApi } from '@erp/core/api/review-outcomes';
+import { feedbackApi, reviewsApi } from '@erp/core/api/reviews';
+import type { ReviewSummary } from '@erp/core/schemas/reviews';
+import { Button, Figure, Row, Rows, Section, type RowProps } from '@/components/ui';
+import { useApiQuery, useCan, useFormat, usePagedQuery } from '@/hooks';
+import { useText } from '@/i18n';
+import { commonText } from '@/i18n/common';
+import { dotted } from '@/i18n/format';
+import { outcomesText } from '@/i18n/review-outcomes';
+import { reviewsText } from '@/i18n/reviews';
+import { periodLabel } from '@/services/reviews/wording';
+import { useReviewRow } from './useReviewRow';
+
+const useReviewsToDo = () => usePagedQuery(reviewsApi.list, { query: { toDo: true, limit: 8 } });
+
+/** Everything that waits for the caller, as employee, colleague, reviewer or approver. */
+export function ToDo() {
+  const t = useText(reviewsText);
+  const common = useText(commonText);
+  const outcomes = useText(outcomesText);
+  const format = useFormat();
+  const reviewRow = useReviewRow('person');
+  const assigned = useReviewsToDo();
+  const mine = usePagedQuery(reviewsApi.mine).data ?? [];
+  const asked = usePagedQuery(feedbackApi.mine).data ?? [];
+  const awards = useApiQuery(
+    awardsApi.list,
+    { query: { status: 'proposed', limit: 3 } },
+    { enabled: useCan()(awardsApi.list) },
+  ).data?.items;
+
+  const when = ({ period, dueDate: due, status }: ReviewSummary) =>
+    dotted(periodLabel(format, period), due && status === 'draft' && t('due', { due }));
+  const ownTask = (review: ReviewSummary): RowProps => ({
+    icon: review.sharedAt ? 'email-open-outline' : 'account-edit-outline',
+    title: t(review.sharedAt ? 'readYours' : 'writeSelf'),
+    subtitle: when(review),
+    href: `/reviews/${review.id}`,
+  });
+  const waitsForMe = ({ status, selfReview, selfSubmittedAt }: ReviewSummary) =>
+    status === 'shared' || (status === 'draft' && selfReview && !selfSubmittedAt);
+
+  const tasks: RowProps[] = [
+    ...mine.filter(waitsForMe).map(ownTask),
+    ...asked.map(({ id, employeeName: name, reviewerName }): RowProps => ({
+      icon: 'comment-account-outline',
+      title: t('feedbackOn', { name }),
+      subtitle: reviewerName,
+      href: `/reviews/feedback/${id}`,
+    })),
+    ...(assigned.data ?? []).map((review) => ({ ...reviewRow(review), subtitle: when(review) })),
+  ];
+  if (awards?.length) {
+    const subtitle = format.list([...new Set(awards.map((award) => award.employeeName))]);
+    tasks.unshift({
+      icon: 'cash-check',
+      title: outcomes('toApprove'),
+      subtitle,
+      href: '/reviews/awards',
+    });
+  }
+  if (tasks.length === 0) return null;
+
+  return (
+    <Section title={t('toDo')}>
+      <Rows>
+        {tasks.map((task, index) => (
+          <Row key={index} iconTone="warning" {...task} />
+        ))}
+      </Rows>
+      {assigned.hasNextPage && (
+        <Button kind="plain" small label={common('showMore')} onPress={assigned.fetchNextPage} />
+      )}
+    </Section>
+  );
+}
+
+export function ReviewsFigure() {
+  const t = useText(reviewsText);
+  const { data, hasNextPage } = useReviewsToDo();
+  if (!data?.length) return null;
+  const value = `${data.length}${hasNextPage ? '+' : ''}`;
+  return <Figure label={t('toWrite')} value={value} icon="star-check-outline" href="/reviews" />;
+}
