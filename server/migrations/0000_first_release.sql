@@ -826,6 +826,109 @@ CREATE TABLE "transfers" (
 );
 --> statement-breakpoint
 ALTER TABLE "transfers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "boq_lines" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"description" text NOT NULL,
+	"unit" text NOT NULL,
+	"qty" numeric NOT NULL,
+	"rate" numeric NOT NULL,
+	"certified_percent" numeric NOT NULL,
+	CONSTRAINT "boq_lines_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "boq_lines" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "certificates" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"status" text NOT NULL,
+	"lines" jsonb NOT NULL,
+	"previous" numeric NOT NULL,
+	"amount" numeric NOT NULL,
+	"to_date" numeric NOT NULL,
+	"issued_on" date,
+	"paid_on" date,
+	CONSTRAINT "certificates_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "certificates" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "projects" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"client_name" text NOT NULL,
+	"search_text" text NOT NULL,
+	"cost_center_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	CONSTRAINT "projects_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "projects" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "subcontract_payments" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"subcontract_id" uuid NOT NULL,
+	"amount" numeric NOT NULL,
+	"method" text NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"reversal_reason" text,
+	CONSTRAINT "subcontract_payments_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "subcontract_payments" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "subcontracts" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"party_name" text NOT NULL,
+	"scope" text NOT NULL,
+	"value" numeric NOT NULL,
+	"paid" numeric NOT NULL,
+	CONSTRAINT "subcontracts_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "subcontracts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "bom_lines" (
+	"business_id" uuid NOT NULL,
+	"finished_item_id" uuid NOT NULL,
+	"raw_item_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"qty_per" numeric NOT NULL,
+	CONSTRAINT "bom_lines_business_id_finished_item_id_raw_item_id_pk" PRIMARY KEY("business_id","finished_item_id","raw_item_id")
+);
+--> statement-breakpoint
+ALTER TABLE "bom_lines" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "work_order_lines" (
+	"business_id" uuid NOT NULL,
+	"work_order_id" uuid NOT NULL,
+	"raw_item_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"qty_per" numeric NOT NULL,
+	CONSTRAINT "work_order_lines_business_id_work_order_id_raw_item_id_pk" PRIMARY KEY("business_id","work_order_id","raw_item_id")
+);
+--> statement-breakpoint
+ALTER TABLE "work_order_lines" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "work_orders" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"finished_item_id" uuid NOT NULL,
+	"qty" numeric NOT NULL,
+	"status" text NOT NULL,
+	"labour_cost" numeric NOT NULL,
+	"overhead_cost" numeric NOT NULL,
+	"material_cost" numeric NOT NULL,
+	"unit_cost" numeric NOT NULL,
+	"completed_at" timestamp with time zone,
+	CONSTRAINT "work_orders_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "work_orders" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "account_days" ADD CONSTRAINT "account_days_business_id_account_id_accounts_business_id_id_fk" FOREIGN KEY ("business_id","account_id") REFERENCES "public"."accounts"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_business_id_parent_id_accounts_business_id_id_fk" FOREIGN KEY ("business_id","parent_id") REFERENCES "public"."accounts"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -880,6 +983,17 @@ ALTER TABLE "stock_receipt_lines" ADD CONSTRAINT "stock_receipt_lines_business_i
 ALTER TABLE "stock_receipts" ADD CONSTRAINT "stock_receipts_business_id_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_business_id_from_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","from_branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_business_id_to_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","to_branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "boq_lines" ADD CONSTRAINT "boq_lines_business_id_project_id_projects_business_id_id_fk" FOREIGN KEY ("business_id","project_id") REFERENCES "public"."projects"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "certificates" ADD CONSTRAINT "certificates_business_id_project_id_projects_business_id_id_fk" FOREIGN KEY ("business_id","project_id") REFERENCES "public"."projects"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "projects" ADD CONSTRAINT "projects_business_id_cost_center_id_cost_centers_business_id_id_fk" FOREIGN KEY ("business_id","cost_center_id") REFERENCES "public"."cost_centers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subcontract_payments" ADD CONSTRAINT "subcontract_payments_business_id_subcontract_id_subcontracts_business_id_id_fk" FOREIGN KEY ("business_id","subcontract_id") REFERENCES "public"."subcontracts"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subcontracts" ADD CONSTRAINT "subcontracts_business_id_project_id_projects_business_id_id_fk" FOREIGN KEY ("business_id","project_id") REFERENCES "public"."projects"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bom_lines" ADD CONSTRAINT "bom_lines_business_id_finished_item_id_items_business_id_id_fk" FOREIGN KEY ("business_id","finished_item_id") REFERENCES "public"."items"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bom_lines" ADD CONSTRAINT "bom_lines_business_id_raw_item_id_items_business_id_id_fk" FOREIGN KEY ("business_id","raw_item_id") REFERENCES "public"."items"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_order_lines" ADD CONSTRAINT "work_order_lines_business_id_work_order_id_work_orders_business_id_id_fk" FOREIGN KEY ("business_id","work_order_id") REFERENCES "public"."work_orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_order_lines" ADD CONSTRAINT "work_order_lines_business_id_raw_item_id_items_business_id_id_fk" FOREIGN KEY ("business_id","raw_item_id") REFERENCES "public"."items"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_business_id_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_business_id_finished_item_id_items_business_id_id_fk" FOREIGN KEY ("business_id","finished_item_id") REFERENCES "public"."items"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "accounts_by_code" ON "accounts" USING btree ("business_id","code");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "customers_by_name" ON "customers" USING btree ("business_id","search_text","id");--> statement-breakpoint
@@ -934,6 +1048,10 @@ CREATE INDEX "shifts_by_closing" ON "shifts" USING btree ("business_id","closed_
 CREATE INDEX "stock_moves_by_item" ON "stock_moves" USING btree ("business_id","item_id","at","id");--> statement-breakpoint
 CREATE INDEX "stock_receipts_by_time" ON "stock_receipts" USING btree ("business_id","at","id");--> statement-breakpoint
 CREATE INDEX "transfers_by_time" ON "transfers" USING btree ("business_id","at","id");--> statement-breakpoint
+CREATE INDEX "boq_lines_in_order" ON "boq_lines" USING btree ("business_id","project_id","position");--> statement-breakpoint
+CREATE UNIQUE INDEX "certificates_by_number" ON "certificates" USING btree ("business_id","project_id","number");--> statement-breakpoint
+CREATE INDEX "subcontract_payments_by_subcontract" ON "subcontract_payments" USING btree ("business_id","subcontract_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "work_orders_by_number" ON "work_orders" USING btree ("business_id","number");--> statement-breakpoint
 CREATE POLICY "own_business" ON "account_days" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "accounts" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "cost_centers" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
@@ -985,4 +1103,12 @@ CREATE POLICY "own_business" ON "stock_levels" AS PERMISSIVE FOR ALL TO public U
 CREATE POLICY "own_business" ON "stock_moves" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "stock_receipt_lines" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "stock_receipts" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
-CREATE POLICY "own_business" ON "transfers" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);
+CREATE POLICY "own_business" ON "transfers" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "boq_lines" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "certificates" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "projects" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "subcontract_payments" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "subcontracts" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "bom_lines" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "work_order_lines" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "work_orders" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);

@@ -26,3 +26,5 @@ export * from './sales';
 export * from './shifts';
 export * from './stock';
 export * from './system';
+export * from './projects';
+export * from './production';

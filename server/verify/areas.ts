@@ -4,3 +4,4 @@ export * from './returns';
 export * from './reviews';
 export * from './sales';
 export * from './stock';
+export * from './projects';

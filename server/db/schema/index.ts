@@ -20,3 +20,5 @@ export * from './reviews';
 export * from './sales';
 export * from './shifts';
 export * from './stock';
+export * from './projects';
+export * from './production';

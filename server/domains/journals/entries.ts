@@ -1,3 +1,4 @@
+import type { PageQuery } from '@erp/core/schemas/common';
 import type { EntryQuery } from '@erp/core/schemas/journals';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import { accounts, costCenters, journalLines, journals, type draftLines } from '../../db/schema';
@@ -28,7 +29,7 @@ export function namedLine(ctx: Context, lines: LineTable) {
 }
 
 /** Posted lines, newest first. */
-export function listEntries(ctx: Context, which: SQL, query: EntryQuery) {
+export function pageOfEntries(ctx: Context, where: SQL, query: PageQuery) {
   const { date, at, journalId, position } = journalLines;
   const { memo, source, reversalOf } = journals;
   return listPage(
@@ -37,10 +38,13 @@ export function listEntries(ctx: Context, which: SQL, query: EntryQuery) {
       .from(journalLines)
       .innerJoin(journals, own(ctx, journals, eq(journals.id, journalId))),
     {
-      where: inScope(ctx, journalLines, query, which),
+      where,
       by: { date, at, journalId, position },
       descending: true,
     },
     query,
   );
 }
+
+export const listEntries = (ctx: Context, which: SQL, query: EntryQuery) =>
+  pageOfEntries(ctx, inScope(ctx, journalLines, query, which), query);

@@ -1,0 +1,218 @@
+import { action, done, pageOf, pageQuery, reasonedAction } from '../schemas/common';
+import { entry } from '../schemas/journals';
+import {
+  boqLine,
+  boqLineChanges,
+  certificate,
+  certificateChanges,
+  certificateHead,
+  collection,
+  newBoqLine,
+  newCertificate,
+  newProject,
+  newSubcontract,
+  ofProjectQuery,
+  project,
+  projectChanges,
+  projectDetail,
+  projectQuery,
+  subcontract,
+  subcontractChanges,
+  subcontractDetail,
+  subcontractPayment,
+} from '../schemas/projects';
+import { endpoint } from './endpoint';
+
+const access = ['proj.manage'] as const;
+const topics = ['projects', 'books'] as const;
+
+export const projectsApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/projects',
+    summary: 'List projects',
+    access,
+    query: projectQuery,
+    reply: pageOf(project),
+    topics,
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/projects/:id',
+    summary: 'One project, with its totals',
+    access,
+    reply: projectDetail,
+    topics,
+  }),
+  create: endpoint({
+    method: 'POST',
+    path: '/projects',
+    summary: 'Create a project and its cost center',
+    access,
+    body: newProject,
+    reply: projectDetail,
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/projects/:id',
+    summary: 'Change, close or reopen a project',
+    access,
+    body: projectChanges,
+    reply: projectDetail,
+  }),
+  costs: endpoint({
+    method: 'GET',
+    path: '/projects/:id/costs',
+    summary: "The expenses posted to a project's cost center",
+    access,
+    query: pageQuery,
+    reply: pageOf(entry),
+    topics,
+  }),
+};
+
+export const boqApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/projects/:id/boq',
+    summary: "A project's bill of quantities",
+    access,
+    query: pageQuery,
+    reply: pageOf(boqLine),
+    topics,
+  }),
+  add: endpoint({
+    method: 'POST',
+    path: '/projects/:id/boq',
+    summary: 'Add a BOQ line',
+    access,
+    body: newBoqLine,
+    reply: boqLine,
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/boq-lines/:id',
+    summary: 'Change a BOQ line that is not yet certified',
+    access,
+    body: boqLineChanges,
+    reply: boqLine,
+  }),
+  delete: endpoint({
+    method: 'DELETE',
+    path: '/boq-lines/:id',
+    summary: 'Delete a BOQ line that is not yet certified',
+    access,
+    reply: done,
+  }),
+};
+
+export const subcontractsApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/subcontracts',
+    summary: 'List subcontracts',
+    access,
+    query: ofProjectQuery,
+    reply: pageOf(subcontract),
+    topics,
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/subcontracts/:id',
+    summary: 'One subcontract, with its payments',
+    access,
+    reply: subcontractDetail,
+    topics,
+  }),
+  create: endpoint({
+    method: 'POST',
+    path: '/subcontracts',
+    summary: 'Record a subcontract',
+    access,
+    body: newSubcontract,
+    reply: subcontractDetail,
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/subcontracts/:id',
+    summary: 'Change a subcontract',
+    access,
+    body: subcontractChanges,
+    reply: subcontractDetail,
+  }),
+  pay: endpoint({
+    method: 'POST',
+    path: '/subcontracts/:id/payments',
+    summary: 'Pay a subcontractor',
+    access,
+    body: subcontractPayment,
+    reply: subcontractDetail,
+  }),
+  reversePayment: endpoint({
+    method: 'POST',
+    path: '/subcontract-payments/:id/reverse',
+    summary: 'Undo a mistaken payment to a subcontractor',
+    access,
+    body: reasonedAction,
+    reply: subcontractDetail,
+  }),
+};
+
+export const certificatesApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/certificates',
+    summary: 'List certificates, without their lines',
+    access,
+    query: ofProjectQuery,
+    reply: pageOf(certificateHead),
+    topics,
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/certificates/:id',
+    summary: 'One certificate',
+    access,
+    reply: certificate,
+    topics,
+  }),
+  create: endpoint({
+    method: 'POST',
+    path: '/certificates',
+    summary: 'Draft a certificate',
+    access,
+    body: newCertificate,
+    reply: certificate,
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/certificates/:id',
+    summary: "Replace a draft's percentages",
+    access,
+    body: certificateChanges,
+    reply: certificate,
+  }),
+  delete: endpoint({
+    method: 'DELETE',
+    path: '/certificates/:id',
+    summary: 'Discard a draft certificate',
+    access,
+    reply: done,
+  }),
+  issue: endpoint({
+    method: 'POST',
+    path: '/certificates/:id/issue',
+    summary: 'Bill the client',
+    access,
+    body: action,
+    reply: certificate,
+  }),
+  pay: endpoint({
+    method: 'POST',
+    path: '/certificates/:id/pay',
+    summary: "Record the client's payment",
+    access,
+    body: collection,
+    reply: certificate,
+  }),
+};
