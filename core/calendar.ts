@@ -12,6 +12,8 @@ const writeDay = (date: Date) => formatISO(date, { representation: 'date' });
 /** The day that an instant falls on in a time zone. */
 export const dayIn = (timeZone: string, instant: Date) => writeDay(new TZDate(instant, timeZone));
 
+export const hourIn = (timeZone: string, instant: Date) => new TZDate(instant, timeZone).getHours();
+
 /** The instant at which a day begins in a time zone. */
 export function startOfDayIn(timeZone: string, day: string): Date {
   const date = readDay(day);

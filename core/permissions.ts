@@ -31,13 +31,9 @@ export const holdsAny = (held: readonly Permission[], wanted: readonly Permissio
 
 // Groups, of which any one permission is enough.
 export const movesStock = ['stock.move', 'stock.adjust'] as const;
-export const seesStock = [
-  ...movesStock,
-  'stock.view',
-  'items.manage',
-  'pos.sell',
-  'prod.manage',
-] as const;
+export const setsLevels = [...movesStock, 'items.manage'] as const;
+export const watchesStock = [...setsLevels, 'stock.view', 'prod.manage'] as const;
+export const seesStock = [...watchesStock, 'pos.sell'] as const;
 export const seesSales = [
   'pos.sell',
   'pos.return',

@@ -16,7 +16,8 @@ export function wordNotice(
   language: Language,
   formats?: NoticeFormats,
 ): NoticeText {
-  const { title, body } = noticeTexts[kind]?.[language] ?? { title: kind, body: '' };
+  const texts = noticeTexts[`${kind}.${values.variant}`] ?? noticeTexts[kind];
+  const { title, body } = texts?.[language] ?? { title: kind, body: '' };
   const period =
     values.period && namePeriod(String(values.period), language, formats?.month ?? String);
   const shown = period ? { ...values, period } : values;

@@ -9,6 +9,7 @@ export interface NoticeText {
 /**
  * An area's kinds of message, each in every language. `{{name}}` stands for one of the notice's
  * values, and `{{name, format}}` for one that is shown as money, a quantity, a day or a month.
+ * A notice with the value `variant` takes the texts of `kind.variant`, if there are any.
  * Titles appear on lock screens and in mail, so nothing private belongs in one.
  */
 export type NoticeTexts = Record<string, Record<Language, NoticeText>>;

@@ -24,6 +24,8 @@ export const business = z.object({
   timeZone: z.string(),
   pricesIncludeTax: z.boolean(),
   reminderLeadDays: z.int(),
+  /** How many times in 100 a suggested reorder level should last through the lead time. */
+  serviceLevel: z.int(),
   address: z.string().nullable(),
   phone: z.string().nullable(),
   taxNumber: z.string().nullable(),
@@ -51,6 +53,7 @@ export const businessChanges = z
     timeZone,
     pricesIncludeTax: z.boolean(),
     reminderLeadDays: z.int().min(0).max(365),
+    serviceLevel: z.int().min(80).max(99),
     address: optionalText(500),
     phone: optionalText(40),
     taxNumber: optionalText(60),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { seesDebts, seesSales } from '../permissions';
+import { seesDebts, seesSales, watchesStock } from '../permissions';
 import { decimal, guarded, id } from './common';
 import { earnings } from './reports';
 
@@ -10,6 +10,8 @@ export type DashboardQuery = z.output<typeof dashboardQuery>;
 export const dashboard = z.object({
   /** With tax, less today's returns and voids. */
   todaySales: guarded(z.object({ total: decimal, count: z.int() }), ...seesSales),
+  /** Unresolved alerts, and how many of them are out of stock. */
+  lowStock: guarded(z.object({ count: z.int(), out: z.int() }), ...watchesStock),
   overdueDebts: guarded(z.object({ total: decimal, count: z.int() }), ...seesDebts),
   /** This calendar month's, for those who may see both reports and profit. */
   monthProfit: earnings.optional(),

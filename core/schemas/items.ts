@@ -8,6 +8,7 @@ import {
   instant,
   optionalText,
   percentage,
+  quantity,
   quantityOrZero,
   requiredText,
   searchQuery,
@@ -35,6 +36,11 @@ export const item = z.object({
   unit: z.string(),
   /** Null turns low-stock alerts off. */
   reorderLevel: decimal.nullable(),
+  /** What an order fills up to. Null leaves it to be worked out from the reorder level. */
+  targetLevel: decimal.nullable(),
+  supplier: z.string().nullable(),
+  leadTimeDays: z.int(),
+  packSize: decimal,
   isRaw: z.boolean(),
   /** An untracked item, such as a service, sells and has no stock. */
   tracked: z.boolean(),
@@ -63,6 +69,10 @@ export const itemChanges = z
     taxRate: percentage,
     unit: requiredText(30),
     reorderLevel: quantityOrZero.nullable(),
+    targetLevel: quantityOrZero.nullable(),
+    supplier: optionalText(),
+    leadTimeDays: z.int().min(1).max(365),
+    packSize: quantity,
     isRaw: z.boolean(),
     tracked: z.boolean(),
     archived: z.boolean(),

@@ -5,6 +5,7 @@ import { forgetOldImports } from '../domains/imports/progress';
 import { dropUnusedPhotos } from '../domains/media/photos';
 import { remindOfCheckIns } from '../domains/performance/plans';
 import { tendCycles } from '../domains/reviews/cycles';
+import { alertJobs } from './alerts';
 import { businessJob, dailyJob, type Job } from './job';
 
 export const jobs: Job[] = [
@@ -13,6 +14,7 @@ export const jobs: Job[] = [
   dailyJob('plan check-ins', remindOfCheckIns),
   dailyJob('old imports', forgetOldImports),
   dailyJob('unused photos', dropUnusedPhotos),
+  ...alertJobs,
   { name: 'expired sign-ins', run: forgetExpiredSignIns },
   { name: 'purge', run: purgeDueBusinesses },
   { name: 'database upkeep', run: ({ engine }) => engine.maintain() },

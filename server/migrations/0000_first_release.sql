@@ -62,6 +62,65 @@ CREATE TABLE "requests" (
 );
 --> statement-breakpoint
 ALTER TABLE "requests" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "alert_events" (
+	"business_id" uuid NOT NULL,
+	"alert_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"cause" text,
+	"qty" numeric,
+	"reorder_level" numeric,
+	"until" date,
+	"note" text,
+	"at" timestamp with time zone NOT NULL,
+	"by" uuid,
+	CONSTRAINT "alert_events_business_id_alert_id_id_pk" PRIMARY KEY("business_id","alert_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "alert_events" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "alerts" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"severity" text NOT NULL,
+	"until" date,
+	"raised_at" timestamp with time zone NOT NULL,
+	"resolved_at" timestamp with time zone,
+	"out_since" timestamp with time zone,
+	"seconds_out" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "alerts_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "alerts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "forecasts" (
+	"business_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"basis" text NOT NULL,
+	"history_days" integer NOT NULL,
+	"daily_demand" numeric,
+	"suggested_level" numeric,
+	CONSTRAINT "forecasts_business_id_item_id_branch_id_pk" PRIMARY KEY("business_id","item_id","branch_id")
+);
+--> statement-breakpoint
+ALTER TABLE "forecasts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "transfer_requests" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"alert_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"from_branch_id" uuid NOT NULL,
+	"to_branch_id" uuid NOT NULL,
+	"qty" numeric NOT NULL,
+	"status" text NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"by" uuid NOT NULL,
+	CONSTRAINT "transfer_requests_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "transfer_requests" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "attempt_counts" (
 	"key" text PRIMARY KEY NOT NULL,
 	"count" integer NOT NULL,
@@ -129,6 +188,7 @@ CREATE TABLE "businesses" (
 	"time_zone" text NOT NULL,
 	"prices_include_tax" boolean DEFAULT false NOT NULL,
 	"reminder_lead_days" integer DEFAULT 3 NOT NULL,
+	"service_level" integer DEFAULT 95 NOT NULL,
 	"address" text,
 	"phone" text,
 	"tax_number" text,
@@ -281,6 +341,10 @@ CREATE TABLE "items" (
 	"tax_rate" numeric DEFAULT '0' NOT NULL,
 	"unit" text DEFAULT 'pcs' NOT NULL,
 	"reorder_level" numeric DEFAULT '0',
+	"target_level" numeric,
+	"supplier" text,
+	"lead_time_days" integer DEFAULT 7 NOT NULL,
+	"pack_size" numeric DEFAULT '1' NOT NULL,
 	"is_raw" boolean DEFAULT false NOT NULL,
 	"tracked" boolean DEFAULT true NOT NULL,
 	"incomplete" boolean DEFAULT false NOT NULL,
@@ -404,6 +468,32 @@ CREATE TABLE "notifications" (
 );
 --> statement-breakpoint
 ALTER TABLE "notifications" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "order_lines" (
+	"business_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"qty" numeric NOT NULL,
+	"received_qty" numeric NOT NULL,
+	CONSTRAINT "order_lines_business_id_order_id_item_id_pk" PRIMARY KEY("business_id","order_id","item_id")
+);
+--> statement-breakpoint
+ALTER TABLE "order_lines" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "orders" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"supplier" text,
+	"status" text NOT NULL,
+	"expected_date" date,
+	"missed_date" date,
+	"note" text,
+	"at" timestamp with time zone NOT NULL,
+	"by" uuid NOT NULL,
+	CONSTRAINT "orders_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "orders" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "payroll_runs" (
 	"business_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -762,7 +852,12 @@ CREATE TABLE "stock_levels" (
 	"branch_id" uuid NOT NULL,
 	"qty" numeric NOT NULL,
 	"low_alerted" boolean DEFAULT false NOT NULL,
+	"reorder_level" numeric,
+	"target_level" numeric,
+	"alerts_off" boolean DEFAULT false NOT NULL,
+	"follows_suggestion" boolean DEFAULT false NOT NULL,
 	"version" integer NOT NULL,
+	"backdated_moves" integer DEFAULT 0 NOT NULL,
 	"changed_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "stock_levels_business_id_item_id_branch_id_pk" PRIMARY KEY("business_id","item_id","branch_id")
 );
@@ -931,6 +1026,11 @@ CREATE TABLE "work_orders" (
 ALTER TABLE "work_orders" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "account_days" ADD CONSTRAINT "account_days_business_id_account_id_accounts_business_id_id_fk" FOREIGN KEY ("business_id","account_id") REFERENCES "public"."accounts"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_business_id_parent_id_accounts_business_id_id_fk" FOREIGN KEY ("business_id","parent_id") REFERENCES "public"."accounts"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_events" ADD CONSTRAINT "alert_events_business_id_alert_id_alerts_business_id_id_fk" FOREIGN KEY ("business_id","alert_id") REFERENCES "public"."alerts"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_business_id_item_id_items_business_id_id_fk" FOREIGN KEY ("business_id","item_id") REFERENCES "public"."items"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_business_id_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfer_requests" ADD CONSTRAINT "transfer_requests_business_id_alert_id_alerts_business_id_id_fk" FOREIGN KEY ("business_id","alert_id") REFERENCES "public"."alerts"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfer_requests" ADD CONSTRAINT "transfer_requests_business_id_from_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","from_branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_current_business_id_businesses_id_fk" FOREIGN KEY ("current_business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_businesses" ADD CONSTRAINT "user_businesses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -951,6 +1051,9 @@ ALTER TABLE "draft_lines" ADD CONSTRAINT "draft_lines_business_id_account_id_acc
 ALTER TABLE "draft_lines" ADD CONSTRAINT "draft_lines_business_id_cost_center_id_cost_centers_business_id_id_fk" FOREIGN KEY ("business_id","cost_center_id") REFERENCES "public"."cost_centers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "journal_lines" ADD CONSTRAINT "journal_lines_business_id_journal_id_journals_business_id_id_fk" FOREIGN KEY ("business_id","journal_id") REFERENCES "public"."journals"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_business_id_role_id_roles_business_id_id_fk" FOREIGN KEY ("business_id","role_id") REFERENCES "public"."roles"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_business_id_order_id_orders_business_id_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_business_id_item_id_items_business_id_id_fk" FOREIGN KEY ("business_id","item_id") REFERENCES "public"."items"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_business_id_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "goals" ADD CONSTRAINT "goals_business_id_employee_id_employees_business_id_id_fk" FOREIGN KEY ("business_id","employee_id") REFERENCES "public"."employees"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "goals" ADD CONSTRAINT "goals_business_id_plan_id_improvement_plans_business_id_id_fk" FOREIGN KEY ("business_id","plan_id") REFERENCES "public"."improvement_plans"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "improvement_plans" ADD CONSTRAINT "improvement_plans_business_id_review_id_reviews_business_id_id_fk" FOREIGN KEY ("business_id","review_id") REFERENCES "public"."reviews"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -995,6 +1098,11 @@ ALTER TABLE "work_order_lines" ADD CONSTRAINT "work_order_lines_business_id_raw_
 ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_business_id_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_business_id_finished_item_id_items_business_id_id_fk" FOREIGN KEY ("business_id","finished_item_id") REFERENCES "public"."items"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "accounts_by_code" ON "accounts" USING btree ("business_id","code");--> statement-breakpoint
+CREATE UNIQUE INDEX "alerts_unresolved" ON "alerts" USING btree ("business_id","branch_id","item_id") WHERE resolved_at is null;--> statement-breakpoint
+CREATE INDEX "alerts_by_item" ON "alerts" USING btree ("business_id","item_id","branch_id");--> statement-breakpoint
+CREATE INDEX "alerts_by_time" ON "alerts" USING btree ("business_id","raised_at","id");--> statement-breakpoint
+CREATE INDEX "transfer_requests_by_alert" ON "transfer_requests" USING btree ("business_id","alert_id");--> statement-breakpoint
+CREATE INDEX "transfer_requests_by_time" ON "transfer_requests" USING btree ("business_id","at","id");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "customers_by_name" ON "customers" USING btree ("business_id","search_text","id");--> statement-breakpoint
 CREATE INDEX "debt_payments_by_time" ON "debt_payments" USING btree ("business_id","at","id");--> statement-breakpoint
@@ -1018,6 +1126,9 @@ CREATE UNIQUE INDEX "journals_reversed_once" ON "journals" USING btree ("busines
 CREATE UNIQUE INDEX "members_by_user" ON "members" USING btree ("business_id","user_id");--> statement-breakpoint
 CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("business_id","user_id","at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("business_id","user_id","at","id") WHERE read_at is null;--> statement-breakpoint
+CREATE INDEX "order_lines_by_item" ON "order_lines" USING btree ("business_id","item_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "orders_by_number" ON "orders" USING btree ("business_id","number");--> statement-breakpoint
+CREATE INDEX "orders_by_status" ON "orders" USING btree ("business_id","status","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "payroll_runs_by_month" ON "payroll_runs" USING btree ("business_id","month");--> statement-breakpoint
 CREATE INDEX "goals_by_employee" ON "goals" USING btree ("business_id","employee_id","due_date");--> statement-breakpoint
 CREATE INDEX "improvement_plans_by_employee" ON "improvement_plans" USING btree ("business_id","employee_id");--> statement-breakpoint
@@ -1058,6 +1169,10 @@ CREATE POLICY "own_business" ON "cost_centers" AS PERMISSIVE FOR ALL TO public U
 CREATE POLICY "own_business" ON "activities" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "job_runs" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "requests" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "alert_events" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "alerts" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "forecasts" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "transfer_requests" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "branches" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "businesses" AS PERMISSIVE FOR ALL TO public USING (id = coalesce(nullif(current_setting('app.business_id', true), '')::uuid, id));--> statement-breakpoint
 CREATE POLICY "own_business" ON "customers" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
@@ -1080,6 +1195,8 @@ CREATE POLICY "own_business" ON "roles" AS PERMISSIVE FOR ALL TO public USING (b
 CREATE POLICY "own_business" ON "digests" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "inbox_preferences" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "notifications" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "order_lines" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "orders" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "payroll_runs" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "goals" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "improvement_plans" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint

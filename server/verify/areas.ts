@@ -1,3 +1,4 @@
+export * from './alerts';
 export * from './debts';
 export * from './journals';
 export * from './returns';

@@ -23,6 +23,7 @@ export const businesses = pgTable(
     timeZone: text().notNull(),
     pricesIncludeTax: boolean().notNull().default(false),
     reminderLeadDays: integer().notNull().default(3),
+    serviceLevel: integer().notNull().default(95),
     address: text(),
     phone: text(),
     taxNumber: text(),

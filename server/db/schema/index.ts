@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './activity';
+export * from './alerts';
 export * from './auth';
 export * from './backups';
 export * from './business';
@@ -12,6 +13,7 @@ export * from './journals';
 export * from './media';
 export * from './members';
 export * from './notifications';
+export * from './orders';
 export * from './payroll';
 export * from './performance';
 export * from './reconciliations';

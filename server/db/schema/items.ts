@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, numeric, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, numeric, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { businessTable, instant, keyOf } from '../columns';
 
 export const items = businessTable(
@@ -19,6 +19,10 @@ export const items = businessTable(
     taxRate: numeric().notNull().default('0'),
     unit: text().notNull().default('pcs'),
     reorderLevel: numeric().default('0'),
+    targetLevel: numeric(),
+    supplier: text(),
+    leadTimeDays: integer().notNull().default(7),
+    packSize: numeric().notNull().default('1'),
     isRaw: boolean().notNull().default(false),
     tracked: boolean().notNull().default(true),
     incomplete: boolean().notNull().default(false),

@@ -11,7 +11,15 @@ export const stockLevels = businessTable(
     branchId: uuid().notNull(),
     qty: numeric().notNull(),
     lowAlerted: boolean().notNull().default(false),
+    // The branch's own settings are kept here, so that a sale needs no other row to judge its stock.
+    reorderLevel: numeric(),
+    targetLevel: numeric(),
+    alertsOff: boolean().notNull().default(false),
+    followsSuggestion: boolean().notNull().default(false),
+    /** Rises with each change of the quantity. */
     version: integer().notNull(),
+    /** Rises with each change that belongs to an earlier day, and so outdates the forecast. */
+    backdatedMoves: integer().notNull().default(0),
     // Not indexed, so that a sale updates its levels without touching an index.
     changedAt: instant().notNull(),
   },

@@ -2,6 +2,7 @@ import type { BranchChanges, BranchQuery, NewBranch } from '@erp/core/schemas/bu
 import { eq, ne, sql } from 'drizzle-orm';
 import { branches, members, stockLevels } from '../../db/schema';
 import { refused } from '../../failure';
+import { reviewBranch } from '../alerts/review';
 import { requireBranch } from '../shared/access';
 import type { Context } from '../shared/context';
 import { requireFreeName } from '../shared/names';
@@ -38,13 +39,15 @@ export async function updateBranch(ctx: Context, id: string, changes: BranchChan
   await beginAccessChange(ctx);
   await requireFreeName(ctx, branches, { id, name });
   if (changes.archived) await requireClosable(ctx, id);
-  return only(
+  const branch = only(
     await ctx.db
       .update(branches)
       .set({ ...changes, name })
       .where(byId(ctx, branches, id))
       .returning(),
   );
+  if (changes.archived !== undefined) await reviewBranch(ctx, branch);
+  return branch;
 }
 
 async function requireClosable(ctx: Context, id: string) {

@@ -1,8 +1,9 @@
 import { firstDayOf, lastDayOf, monthOf } from '@erp/core/calendar';
-import { seesDebts, seesProfit, seesReports, seesSales } from '@erp/core/permissions';
+import { seesDebts, seesProfit, seesReports, seesSales, watchesStock } from '@erp/core/permissions';
 import type { Dashboard, DashboardQuery } from '@erp/core/schemas/dashboard';
 import { eq, sql } from 'drizzle-orm';
 import { items, sellerDays, stockLevels } from '../../db/schema';
+import { countLowStock } from '../alerts/read';
 import { overdueDebts } from '../debts/owed';
 import { getProfitAndLoss } from '../reports/profit';
 import { can, inBranches, requireBranch } from '../shared/access';
@@ -49,6 +50,7 @@ export async function getDashboard(ctx: Context, { branchId }: DashboardQuery): 
   if (branchId) requireBranch(ctx, branchId, 'branchId');
   return {
     todaySales: can(ctx, ...seesSales) ? await todaySales(ctx, branchId) : undefined,
+    lowStock: can(ctx, ...watchesStock) ? await countLowStock(ctx, branchId) : undefined,
     overdueDebts: can(ctx, ...seesDebts) ? await overdueDebts(ctx, branchId) : undefined,
     monthProfit: await monthProfit(ctx, branchId),
     nextStep: await nextStep(ctx),

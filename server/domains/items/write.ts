@@ -5,16 +5,17 @@ import type { ItemChanges, NewItem, QuickItem } from '@erp/core/schemas/items';
 import { FOREIGN_KEY_VIOLATION, sqlState } from '../../db/errors';
 import { deletedItems, items } from '../../db/schema';
 import { refused } from '../../failure';
+import { reviewItems } from '../alerts/review';
 import { requirePermission } from '../shared/access';
 import { audit } from '../shared/audit';
-import type { Context } from '../shared/context';
+import type { BusinessContext, Context } from '../shared/context';
 import { byId, findRow, only } from '../shared/rows';
 import { holdStock, lockAllStock } from '../stock/hold';
 import { revalue } from '../stock/revalue';
 import { findClash, identityOf } from './identity';
 import { getItem } from './read';
 
-export const announceItems = (ctx: Context) =>
+export const announceItems = (ctx: BusinessContext) =>
   ctx.announce({ topic: 'items' }, { anyOf: seesStock });
 
 export async function createItem(ctx: Context, input: NewItem & { incomplete?: boolean }) {
@@ -66,6 +67,7 @@ export async function updateItem(ctx: Context, id: string, changes: ItemChanges)
     .update(items)
     .set({ ...changes, ...identity, incomplete: false, changedAt: ctx.now })
     .where(byId(ctx, items, id));
+  await reviewItems(ctx, [id]);
   announceItems(ctx);
   return getItem(ctx, id);
 }

@@ -1,10 +1,11 @@
 import { wordNotice } from '@erp/core/notices/kinds';
 import { DONE } from '@erp/core/schemas/common';
 import { MAX_UNREAD_COUNT, type NotificationQuery } from '@erp/core/schemas/notifications';
-import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { subDays } from 'date-fns/subDays';
+import { and, eq, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
 import { notifications } from '../../db/schema';
 import { notFound } from '../../failure';
-import type { Context } from '../shared/context';
+import type { BusinessContext, Context } from '../shared/context';
 import { listPage, mapPage } from '../shared/paging';
 import { anyOf, own } from '../shared/rows';
 
@@ -71,4 +72,11 @@ export async function markAllRead(ctx: Context, among?: SQL) {
 export async function markRead(ctx: Context, id: string) {
   await markAllRead(ctx, eq(notifications.id, id));
   return getNotification(ctx, id);
+}
+
+const KEEP_READ_DAYS = 180;
+
+export async function forgetOldMessages(ctx: BusinessContext) {
+  const readLongAgo = lt(notifications.readAt, subDays(ctx.now, KEEP_READ_DAYS).toISOString());
+  await ctx.db.delete(notifications).where(own(ctx, notifications, readLongAgo));
 }

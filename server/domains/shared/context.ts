@@ -35,6 +35,13 @@ export type BusinessContext = Premises & Moment;
 /** The first argument of every other use case. */
 export type Context = Membership & Moment;
 
+/** Runs one short transaction of long work. */
+export type Step<Ctx = BusinessContext> = <Result>(
+  work: (ctx: Ctx) => Promise<Result>,
+) => Promise<Result>;
+/** The first argument of a use case that goes in steps. */
+export type Stepper = Membership & { step: Step<Context> };
+
 // Asking Intl for a zone's day is slow next to the rest of a sale, and it changes only on the minute.
 const days = new LRUCache<string, string, { timeZone: string; now: Date }>({
   max: 1000,

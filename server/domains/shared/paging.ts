@@ -15,7 +15,10 @@ interface Listing<Row> {
   descending?: boolean;
 }
 
-function readCursor(cursor: string, length: number) {
+export const writeCursor = (position: readonly unknown[]) =>
+  Buffer.from(JSON.stringify(position)).toString('base64url');
+
+export function readCursor(cursor: string, length: number) {
   try {
     const position = z.array(z.union([z.string(), z.number(), z.boolean()])).length(length);
     return position.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
@@ -41,10 +44,9 @@ export async function listPage<Row>(
     .limit(limit + 1)) as Row[];
 
   const last = rows.length > limit ? rows[limit - 1] : undefined;
-  const position = last && JSON.stringify(fields.map((field) => last[field]));
   return {
     items: rows.slice(0, limit),
-    nextCursor: position ? Buffer.from(position).toString('base64url') : null,
+    nextCursor: last ? writeCursor(fields.map((field) => last[field])) : null,
   };
 }
 

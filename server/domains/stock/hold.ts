@@ -11,6 +11,13 @@ const ALL_STOCK = 'stock';
 /** Waits for every move under way in the business, and keeps others out. */
 export const lockAllStock = (tx: Transaction) => tx.lock(ALL_STOCK);
 
+/** Waits for the moves under way in some branches, and keeps others out of them. */
+export const lockStock = (tx: Transaction, branchIds: readonly string[]) =>
+  tx.lock(
+    branchIds.map((branchId) => `stock ${branchId}`),
+    { sharing: ALL_STOCK },
+  );
+
 const { businessId: _businessId, ...levelColumns } = getTableColumns(stockLevels);
 
 const itemsWithLevels = prepared((db) =>
@@ -71,11 +78,7 @@ export async function holdStock(
 ): Promise<HeldStock> {
   const everywhere = where === 'everywhere';
   if (everywhere) lockAllStock(tx);
-  else
-    tx.lock(
-      where.map((branchId) => `stock ${branchId}`),
-      { sharing: ALL_STOCK },
-    );
+  else lockStock(tx, where);
 
   const places = wanted.flatMap(({ itemId, onlyIn }) =>
     (everywhere ? [null] : onlyIn ? [onlyIn] : where).map((branchId) => ({ itemId, branchId })),
@@ -100,6 +103,29 @@ export async function holdStock(
       return item;
     },
   };
+}
+
+export const emptyLevel = (
+  place: { itemId: string; branchId: string },
+  now: string,
+): HeldLevel => ({
+  ...place,
+  qty: '0',
+  lowAlerted: false,
+  reorderLevel: null,
+  targetLevel: null,
+  alertsOff: false,
+  followsSuggestion: false,
+  version: 0,
+  backdatedMoves: 0,
+  changedAt: now,
+});
+
+/** The item's level in a held branch, begun if it has none yet. */
+export function levelOf(item: HeldItem, branchId: string, now: string) {
+  const level = item.levels.get(branchId) ?? emptyLevel({ itemId: item.id, branchId }, now);
+  item.levels.set(branchId, level);
+  return level;
 }
 
 export const qtyIn = (item: HeldItem, branchId: string) =>

@@ -1,3 +1,4 @@
+import { dayIn } from '@erp/core/calendar';
 import { dec, sum, ZERO, type Decimal } from '@erp/core/money';
 import { seesStock } from '@erp/core/permissions';
 import { averageIn } from '@erp/core/rules/costing';
@@ -5,9 +6,10 @@ import { credit, debit, type Posting } from '@erp/core/rules/postings';
 import type { MoveType } from '@erp/core/schemas/stock';
 import { sql } from 'drizzle-orm';
 import { items, stockLevels, stockMoves } from '../../db/schema';
+import { flagLevel, recordCrossings } from '../alerts/rule';
 import type { Context } from '../shared/context';
 import { newId, own } from '../shared/rows';
-import { qtyIn, qtyOverall, type HeldItem, type HeldLevel, type HeldStock } from './hold';
+import { levelOf, qtyIn, qtyOverall, type HeldItem, type HeldLevel, type HeldStock } from './hold';
 
 export interface Move {
   itemId: string;
@@ -35,9 +37,9 @@ interface Cause {
 const MAX_LEVELS_IN_EVENT = 40;
 
 /**
- * The one way in which stock changes. It does not judge whether there is enough. Returns postings
- * that the document's journal must include: they keep the inventory account equal to the
- * valuation where a cost had to be set outright.
+ * The one way in which stock changes. It applies the low-stock rule to where each level ends up,
+ * and does not judge whether there is enough. Returns postings that the document's journal must
+ * include: they keep the inventory account equal to the valuation where a cost was set outright.
  */
 export async function moveStock(
   ctx: Context,
@@ -46,7 +48,7 @@ export async function moveStock(
   moves: readonly Move[],
 ): Promise<Posting[]> {
   const { type, refId, at = ctx.now, by = ctx.member.userId } = cause;
-  const changed = new Set<HeldLevel>();
+  const changed = new Map<HeldLevel, { item: HeldItem; qtyBefore: string }>();
   const recosted = new Set<HeldItem>();
   const corrections = new Map<string, Decimal>();
 
@@ -64,9 +66,9 @@ export async function moveStock(
       item.cost = average.cost.toFixed();
       corrections.set(branchId, sum([corrections.get(branchId) ?? ZERO, average.correction]));
     }
-    const level = levelOf(ctx, item, branchId);
+    const level = levelOf(item, branchId, ctx.now);
+    if (!changed.has(level)) changed.set(level, { item, qtyBefore: level.qty });
     level.qty = qtyIn(item, branchId).plus(qty).toFixed();
-    changed.add(level);
     return {
       id: newId(),
       itemId,
@@ -82,7 +84,11 @@ export async function moveStock(
   });
 
   ctx.stage.insert(stockMoves, rows);
-  saveLevels(ctx, [...changed]);
+  const crossings = [...changed].flatMap(
+    ([level, { item, qtyBefore }]) => flagLevel(ctx, item, level, qtyBefore) ?? [],
+  );
+  saveLevels(ctx, [...changed.keys()], at);
+  if (crossings.length > 0) await recordCrossings(ctx, crossings, { cause: type, by });
   if (recosted.size > 0) await saveCosts(ctx, [...recosted]);
   return [...corrections].flatMap(([branchId, amount]) => [
     debit('inventory', amount, branchId),
@@ -90,23 +96,12 @@ export async function moveStock(
   ]);
 }
 
-function levelOf(ctx: Context, item: HeldItem, branchId: string): HeldLevel {
-  const level = item.levels.get(branchId) ?? {
-    itemId: item.id,
-    branchId,
-    qty: '0',
-    lowAlerted: false,
-    version: 0,
-    changedAt: ctx.now,
-  };
-  item.levels.set(branchId, level);
-  return level;
-}
-
-function saveLevels(ctx: Context, levels: HeldLevel[]) {
+function saveLevels(ctx: Context, levels: HeldLevel[], at: string) {
   if (levels.length === 0) return;
+  const backdated = at !== ctx.now && dayIn(ctx.business.timeZone, new Date(at)) < ctx.today;
   for (const level of levels) {
     level.version++;
+    if (backdated) level.backdatedMoves++;
     level.changedAt = ctx.now;
   }
   ctx.stage.upsert(stockLevels, levels);

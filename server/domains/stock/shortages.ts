@@ -6,7 +6,7 @@ import { refused } from '../../failure';
 import { findBranch } from '../shared/access';
 import type { Context } from '../shared/context';
 import { anyOf, groupBy, own } from '../shared/rows';
-import { qtyIn, type HeldStock } from './hold';
+import { qtyIn, type HeldItem, type HeldStock } from './hold';
 
 interface Need {
   itemId: string;
@@ -70,8 +70,13 @@ export async function requireEnough(
 }
 
 /** The item of a request's line, refused if it keeps no stock. */
-export function trackedItem(stock: HeldStock, itemId: string, field: string) {
-  const item = stock.item(itemId, field);
+export const trackedItem = (stock: HeldStock, itemId: string, field: string) =>
+  requireTracked(stock.item(itemId, field), field);
+
+export function requireTracked<Item extends Pick<HeldItem, 'name' | 'tracked'>>(
+  item: Item,
+  field: string,
+) {
   if (item.tracked) return item;
   throw refused('item_untracked', `${item.name} keeps no stock`, {
     field,

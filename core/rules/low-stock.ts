@@ -1,0 +1,65 @@
+import { shiftDay } from '../calendar';
+import { dec, divide, greatest, ZERO, type DecimalLike } from '../money';
+
+/** Why an item has an alert in a branch, or why it has none. */
+export const verdicts = [
+  'out',
+  'low',
+  'enough',
+  'off',
+  'never_stocked',
+  'untracked',
+  'archived',
+] as const;
+export type Verdict = (typeof verdicts)[number];
+export type Severity = Extract<Verdict, 'low' | 'out'>;
+
+export interface WatchedItem {
+  reorderLevel: string | null;
+  tracked: boolean;
+  archived: boolean;
+}
+
+export interface WatchedLevel {
+  qty: string;
+  /** The branch's own, or null for the item's. */
+  reorderLevel: string | null;
+  alertsOff: boolean;
+  /** 0 until the first move. */
+  version: number;
+}
+
+/** The reorder level that applies in a branch, or null where alerts are off. */
+export const levelInForce = (item: WatchedItem, level?: WatchedLevel) =>
+  level?.alertsOff ? null : (level?.reorderLevel ?? item.reorderLevel);
+
+export function judgeStock(
+  item: WatchedItem,
+  branch: { archived: boolean },
+  level?: WatchedLevel,
+): Verdict {
+  if (item.archived || branch.archived) return 'archived';
+  if (!item.tracked) return 'untracked';
+  const reorderLevel = levelInForce(item, level);
+  if (reorderLevel === null) return 'off';
+  if (!level || (level.version === 0 && level.reorderLevel === null)) return 'never_stocked';
+  const qty = dec(level.qty);
+  if (qty.gt(reorderLevel)) return 'enough';
+  return qty.gt(ZERO) ? 'low' : 'out';
+}
+
+export const isSeverity = (verdict: Verdict) => verdict === 'low' || verdict === 'out';
+
+/** Stock that lasts less than its lead time and this many days more is running out soon. */
+export const LOOK_AHEAD_DAYS = 7;
+const FURTHEST_DATE_DAYS = 3650;
+
+/** How long the stock lasts at a daily demand. */
+export function coverOf(qty: DecimalLike, dailyDemand: string | null, today: string) {
+  if (dailyDemand === null || ZERO.eq(dailyDemand)) return { daysOfCover: null, runsOutOn: null };
+  const days = divide(greatest(qty, ZERO), dailyDemand, 1);
+  return {
+    daysOfCover: days.toFixed(),
+    runsOutOn: days.gt(FURTHEST_DATE_DAYS) ? null : shiftDay(today, Math.floor(days.toNumber())),
+  };
+}

@@ -1,0 +1,14 @@
+import { outlookApi } from '@erp/core/api/outlook';
+import { listOutlook } from '../domains/outlook/outlook';
+import { setPolicies, setPolicy } from '../domains/outlook/policies';
+import { getStanding } from '../domains/outlook/standing';
+import { acceptSuggestions } from '../domains/outlook/suggestions';
+import { route, steppedRoute } from '../http/route';
+
+export const outlookRoutes = [
+  steppedRoute(outlookApi.list, (caller, { query }) => listOutlook(caller, query)),
+  route(outlookApi.standing, (ctx, { query }) => getStanding(ctx, query)),
+  route(outlookApi.setPolicy, (ctx, { body }) => setPolicy(ctx, body)),
+  steppedRoute(outlookApi.setPolicies, (caller, { body }) => setPolicies(caller, body)),
+  steppedRoute(outlookApi.acceptSuggestions, (caller, { body }) => acceptSuggestions(caller, body)),
+];
