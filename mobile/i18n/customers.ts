@@ -60,6 +60,7 @@ export const customersText = defineText('customers', {
     dueDate: 'Due',
     settled: 'Settled',
     'error.nothing_owed': 'Nothing is owed on this any more.',
+    'error.payment_returned': 'A later return relies on this. Reverse the return first.',
     'error.exceeds_debt': 'Only {{owed, money}} is owed',
   },
   ar: {
@@ -125,6 +126,7 @@ export const customersText = defineText('customers', {
     dueDate: 'الاستحقاق',
     settled: 'المسدَّد',
     'error.nothing_owed': 'لم يعد هناك مبلغ مستحق.',
+    'error.payment_returned': 'يعتمد على هذه العملية مرتجع لاحق. اعكس المرتجع أولًا.',
     'error.exceeds_debt': 'المستحق {{owed, money}} فقط',
   },
 });

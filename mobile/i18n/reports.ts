@@ -42,6 +42,7 @@ export const reportsText = defineText('reports', {
     sku: 'SKU',
     cost: 'Cost',
     value: 'Value',
+    'error.period_backwards': 'The end cannot be before the start',
   },
   ar: {
     title: 'التقارير',
@@ -90,5 +91,6 @@ export const reportsText = defineText('reports', {
     sku: 'رمز الصنف',
     cost: 'التكلفة',
     value: 'القيمة',
+    'error.period_backwards': 'لا يمكن أن تسبق النهاية البداية',
   },
 });

@@ -1,8 +1,7 @@
 import { debtsApi } from '@erp/core/api/debts';
 import { router } from 'expo-router';
 import { promptForm } from '@/components/form';
-import { DetailScreen, useRouteId } from '@/components/layout';
-import { LongRows } from '@/components/layout/LongRows';
+import { DetailScreen, LongRows, useRouteId } from '@/components/layout';
 import { Actions, Facts, Section, Summary } from '@/components/ui';
 import { useApiQuery, useBranches, useFormat } from '@/hooks';
 import { useText } from '@/i18n';

@@ -58,12 +58,9 @@ export function CountRow({ item, line, checked, refusal, onChange, onClear }: Co
       {read?.differs && (
         <>
           <Fact
-            label={t('difference')}
+            label={t('difference', { qty: format.signed(read.difference) })}
             tone={read.difference.lt(0) ? 'bad' : 'good'}
-            value={dotted(
-              format.signed(read.difference),
-              item.cost && format.money(round(read.difference.times(read.cost), decimals)),
-            )}
+            value={item.cost && format.money(round(read.difference.times(read.cost), decimals))}
           />
           <Labelled
             error={checked && read.lacksReason ? t('error.count_reason_required') : undefined}

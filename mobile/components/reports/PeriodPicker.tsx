@@ -1,7 +1,10 @@
-import { day } from '@erp/core/schemas/common';
-import { Chips, Column, Inline, Labelled } from '@/components/ui';
+import { firstDayOf, monthOf } from '@erp/core/calendar';
+import { periodQuery } from '@erp/core/schemas/reports';
+import { useState } from 'react';
+import { Chips, Column, Inline, Labelled, Text } from '@/components/ui';
 import { useFormat } from '@/hooks';
 import { useText } from '@/i18n';
+import { describeIssue } from '@/i18n/errors';
 import { reportsText } from '@/i18n/reports';
 import { DateInput } from '@/platform/DateInput';
 import { usualPeriods, type Period } from './period';
@@ -19,11 +22,14 @@ export function PeriodPicker({ period, onChange, endOnly }: PeriodPickerProps) {
   const t = useText(reportsText);
   const usual = usualPeriods(useFormat().today());
   const ends: (keyof Period)[] = endOnly ? ['to'] : ['from', 'to'];
+  // A date that is half typed stays in its field, and the report keeps to the last sound range.
+  const [typed, setTyped] = useState(period);
+  const [issue] = periodQuery.safeParse(typed).error?.issues ?? [];
 
-  function moveEnd(end: keyof Period, value: string) {
-    if (!day.safeParse(value).success) return;
-    const moved = { ...period, [end]: value };
-    onChange(moved.from <= moved.to ? moved : { from: value, to: value });
+  function change(days: Period) {
+    const next = endOnly ? { ...days, from: firstDayOf(monthOf(days.to)) } : days;
+    setTyped(next);
+    if (periodQuery.safeParse(next).success) onChange(next);
   }
 
   return (
@@ -33,7 +39,7 @@ export function PeriodPicker({ period, onChange, endOnly }: PeriodPickerProps) {
         label={t('period')}
         options={CHOICES.map((value) => ({ value, label: t(value) }))}
         value={CHOICES.find((name) => ends.every((end) => usual[name][end] === period[end]))}
-        onChange={(name) => onChange(usual[name])}
+        onChange={(name) => change(usual[name])}
       />
       <Inline>
         {ends.map((end) => (
@@ -41,13 +47,18 @@ export function PeriodPicker({ period, onChange, endOnly }: PeriodPickerProps) {
             <Labelled label={t(endOnly ? 'atEndOf' : end)}>
               <DateInput
                 label={t(endOnly ? 'atEndOf' : end)}
-                value={period[end]}
-                onChange={(value) => moveEnd(end, value)}
+                value={typed[end]}
+                onChange={(value) => change({ ...typed, [end]: value })}
               />
             </Labelled>
           </Column>
         ))}
       </Inline>
+      {issue && (
+        <Text role="alert" tone="bad">
+          {describeIssue(issue)}
+        </Text>
+      )}
     </Column>
   );
 }

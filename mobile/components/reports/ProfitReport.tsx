@@ -2,8 +2,9 @@ import { reportsApi } from '@erp/core/api/reports';
 import { dec } from '@erp/core/money';
 import type { PeriodQuery, ProfitAndLoss } from '@erp/core/schemas/reports';
 import { BarChart } from '@/components/charts';
-import { LongRows } from '@/components/layout/LongRows';
+import { LongRows } from '@/components/layout';
 import { Card, Column, Fact, Loaded, Section } from '@/components/ui';
+import { chartColors } from '@/constants/tokens';
 import { useApiQuery, useFormat } from '@/hooks';
 import { useText } from '@/i18n';
 import { accountLabel, accountsText } from '@/i18n/accounts';
@@ -13,6 +14,7 @@ import { reportsText } from '@/i18n/reports';
 import { ExportActions, type ReportTable } from './ExportActions';
 
 const ACCOUNT_TYPES = { income: 'income', expenses: 'expense' } as const;
+const COLORS = { income: chartColors[0], expenses: chartColors[2] };
 
 /** Those of the figures that the member may see. */
 const known = <Name extends 'income' | 'expenses' | 'profit'>(
@@ -81,6 +83,7 @@ export function ProfitReport(scope: PeriodQuery) {
                 labels={report.series.map(({ period }) => periodLabel(format, period))}
                 series={sidesOf(report).map(({ name }) => ({
                   name: t(name),
+                  color: COLORS[name],
                   values: report.series.map((point) => point[name] ?? null),
                 }))}
               />

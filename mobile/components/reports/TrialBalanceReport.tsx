@@ -1,6 +1,6 @@
 import { reportsApi } from '@erp/core/api/reports';
 import type { TrialBalance } from '@erp/core/schemas/reports';
-import { LongRows } from '@/components/layout/LongRows';
+import { LongRows } from '@/components/layout';
 import { Facts, Loaded, Notice } from '@/components/ui';
 import { useApiQuery, useFormat } from '@/hooks';
 import { useText } from '@/i18n';
