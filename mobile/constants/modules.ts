@@ -23,6 +23,8 @@ export interface AppModule {
   access: Access;
   /** Offers it as a tab, with its route in `app/(tabs)`. A member gets their four lowest ranks. */
   tabRank?: number;
+  /** For a title that is too long for a tab. */
+  tabTitle?: () => string;
 }
 
 /** Drives the dashboard's tiles (in this order within a group), the tabs and "No access". */
@@ -78,6 +80,7 @@ export const modules: AppModule[] = [
     group: 'money',
     access: seesSales,
     tabRank: 45,
+    tabTitle: () => customersText.t('tab'),
   },
   {
     href: '/reports',

@@ -14,9 +14,9 @@ function useTabs(): { routeName: string; title: string; icon: IconName }[] {
   const t = useText(commonText);
   return [
     { routeName: 'index', title: t('home'), icon: 'home-outline' },
-    ...useModules().tabs.map(({ href, title, icon }) => ({
+    ...useModules().tabs.map(({ href, title, tabTitle = title, icon }) => ({
       routeName: href.slice(1),
-      title: title(),
+      title: tabTitle(),
       icon,
     })),
   ];
