@@ -32,6 +32,7 @@ export const listExportsApi = {
 };
 export type ExportedList = keyof typeof listExportsApi;
 export const exportedLists = Object.keys(listExportsApi) as ExportedList[];
+export const exportsAnyList = exportedLists.flatMap((list) => listExportsApi[list].access);
 
 export const exportsApi = {
   archive: endpoint({

@@ -1,5 +1,5 @@
 import { keepsStaff, type Permission } from '../permissions';
-import type { ImportKind } from '../rules/imports/column-names';
+import { importKinds, type ImportKind } from '../rules/imports/column-names';
 import { importProgress, importQueryFor, importReport } from '../schemas/imports';
 import { endpoint } from './endpoint';
 
@@ -26,3 +26,5 @@ export const importsApi = {
     reply: importProgress,
   }),
 };
+
+export const importsAnyKind = importKinds.flatMap((kind) => importsApi[kind].access);

@@ -8,5 +8,7 @@ export interface Engine {
   listen(channel: string, onMessage: (payload: string) => void, onGap: () => void): Promise<void>;
   /** Upkeep that the database does not do by itself. To be called about once a minute. */
   maintain(): Promise<void>;
+  /** Renews the planner's statistics now. A target is `table (column, ...)`. */
+  analyze(targets: string[]): Promise<void>;
   close(): Promise<void>;
 }

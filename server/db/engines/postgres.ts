@@ -1,6 +1,6 @@
 import type pg from 'pg';
 import { OperatorError } from '../../operator-error';
-import { connect, createPool } from './driver';
+import { connect, createPool, withConnection } from './driver';
 import type { Engine } from './engine';
 import { keepListening } from './listener';
 import { migrate } from './migrate';
@@ -44,6 +44,12 @@ export async function openPostgres(url: string, poolSize = 10): Promise<Engine> 
       listeners.push(await keepListening(configFor(url), channel, onMessage, onGap));
     },
     maintain: async () => {},
+    async analyze(targets) {
+      // The role of pooled connections may not.
+      await withConnection(configFor(url), (owner) =>
+        owner.query(`analyze (skip_locked) ${targets.join()}`),
+      );
+    },
     async close() {
       await Promise.all([...listeners.map((stop) => stop()), pool.end()]);
     },

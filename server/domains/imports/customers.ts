@@ -52,6 +52,7 @@ export const customerImporter: Importer<CustomerValues> = {
   kind: 'customers',
   guards: {},
   opening: 'debt',
+  tables: [customers, sales],
 
   stored(ctx, page) {
     const { id, name, phone } = customers;

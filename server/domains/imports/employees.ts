@@ -2,7 +2,7 @@ import { seesSalaries } from '@erp/core/permissions';
 import type { EmployeeValues } from '@erp/core/rules/imports/people';
 import type { PlannedRow } from '@erp/core/rules/imports/plan';
 import { getTableColumns } from 'drizzle-orm';
-import { employees } from '../../db/schema';
+import { employees, salaries } from '../../db/schema';
 import { salaryIn, type EmployeeRow } from '../employees/read';
 import { createEmployees, updateEmployee } from '../employees/write';
 import { firstOpenMonth, holdPayroll } from '../payroll/months';
@@ -49,6 +49,7 @@ function compareEmployee(
 export const employeeImporter: Importer<EmployeeValues> = {
   kind: 'employees',
   guards: { salary: seesSalaries },
+  tables: [employees, salaries],
 
   stored(ctx, page) {
     const { id, name, branchId } = employees;

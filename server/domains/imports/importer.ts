@@ -5,6 +5,7 @@ import type { PlannedRow, StoredRecord } from '@erp/core/rules/imports/plan';
 import type { RemarkCode } from '@erp/core/rules/imports/remarks';
 import { tidy } from '@erp/core/rules/imports/table';
 import type { RowChange } from '@erp/core/schemas/imports';
+import type { BusinessTable } from '../../db/tables';
 import type { Context } from '../shared/context';
 import type { ReadPage } from '../shared/in-steps';
 
@@ -24,6 +25,8 @@ export interface Importer<Values> {
   guards: Partial<Record<ImportField, readonly Permission[]>>;
   /** The field that is booked to a branch. */
   opening?: ImportField;
+  /** Those that it fills and looks rows up in. */
+  tables: BusinessTable[];
   stored: ReadPage<StoredRecord>;
   compare: (
     ctx: Context,

@@ -118,6 +118,7 @@ export const itemImporter: Importer<ItemValues> = {
   kind: 'items',
   guards: { cost: ['cost.view'], qty: movesStock },
   opening: 'qty',
+  tables: [items, stockLevels, stockMoves],
 
   stored(ctx, page) {
     const { id, name, sku, barcode } = items;

@@ -4,6 +4,7 @@ import type { ImportQuery } from '@erp/core/schemas/imports';
 import pLimit from 'p-limit';
 import { tableTooLarge } from '../../adapters/tables/file-fault';
 import { runInChild } from '../../child-process';
+import { growthWatcher } from '../../db/statistics';
 import { Failure } from '../../failure';
 import type { Caller } from '../../http/route';
 import { can, requireOpenBranch, worksIn } from '../shared/access';
@@ -51,6 +52,7 @@ async function jobFor<Values>(
 async function runSteps<Values>(caller: Caller, importer: Importer<Values>, job: FileJob) {
   const { report, steps } = await takeTurn(() => planInChild(job));
   const { dryRun, importId } = job.query;
+  const watchGrowth = growthWatcher(caller.services.engine, importer.tables);
   let done = report.refused + report.skipped;
 
   // Each event makes every till pull the catalogue, so they hear of an import once, at its end.
@@ -69,6 +71,7 @@ async function runSteps<Values>(caller: Caller, importer: Importer<Values>, job:
         return outcomes;
       });
       for (const outcome of outcomes) addOutcome(report, outcome);
+      if (!dryRun) await watchGrowth(report.created + report.updated);
     }
   } finally {
     for (const [event, audience = {}] of news.values()) {
