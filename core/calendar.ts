@@ -1,6 +1,5 @@
 import { TZDate } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
-import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
@@ -27,8 +26,15 @@ export const daysBetween = (from: string, to: string) =>
 export const monthOf = (day: string) => day.slice(0, 7);
 export const firstDayOf = (month: string) => `${month}-01`;
 export const lastDayOf = (month: string) => writeDay(lastDayOfMonth(readDay(firstDayOf(month))));
-export const shiftMonth = (month: string, months: number) =>
-  monthOf(writeDay(addMonths(readDay(firstDayOf(month)), months)));
+
+// Plain arithmetic, since every row of every loan's schedule takes a step.
+const monthNumber = (month: string) => Number(month.slice(0, 4)) * 12 + Number(month.slice(5)) - 1;
+export const monthsBetween = (from: string, to: string) => monthNumber(to) - monthNumber(from);
+
+export function shiftMonth(month: string, months: number) {
+  const shifted = monthNumber(month) + months;
+  return `${Math.floor(shifted / 12)}-${String((shifted % 12) + 1).padStart(2, '0')}`;
+}
 
 export function isTimeZone(name: string): boolean {
   try {

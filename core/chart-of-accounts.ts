@@ -17,6 +17,7 @@ export const systemAccounts = {
   receivable: { code: '1110', name: 'Customer debts', type: 'asset' },
   certificate_receivable: { code: '1120', name: 'Certificates receivable', type: 'asset' },
   employee_loans: { code: '1130', name: 'Employee loans', type: 'asset' },
+  interest_receivable: { code: '1135', name: 'Loan interest due', type: 'asset' },
   input_tax: { code: '1140', name: 'Input tax', type: 'asset' },
   inventory: { code: '1210', name: 'Inventory', type: 'asset' },
   suppliers: { code: '2010', name: 'Suppliers', type: 'liability' },

@@ -25,6 +25,8 @@ export const rolePresets = {
   ],
   'Project manager': ['proj.manage'],
   'Production manager': ['prod.manage', 'items.manage', 'stock.view', 'cost.view'],
+  // Any member who is linked to an employee sees their own payslips, loans and reviews.
+  Employee: [],
 } as const satisfies Record<string, readonly Permission[]>;
 
 export type PresetRole = keyof typeof rolePresets;

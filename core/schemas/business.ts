@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { isTimeZone } from '../calendar';
 import { findCurrency } from '../currencies';
 import { flag, id, instant, optionalText, pageQuery, problem, requiredText } from './common';
+import { workingDays } from './payroll';
 import { scaleLabels } from './scale-labels';
 
 const currency = z
@@ -26,6 +27,8 @@ export const business = z.object({
   reminderLeadDays: z.int(),
   /** How many times in 100 a suggested reorder level should last through the lead time. */
   serviceLevel: z.int(),
+  /** The days that a month's salary pays for. */
+  workingDays: z.int(),
   address: z.string().nullable(),
   phone: z.string().nullable(),
   taxNumber: z.string().nullable(),
@@ -54,6 +57,7 @@ export const businessChanges = z
     pricesIncludeTax: z.boolean(),
     reminderLeadDays: z.int().min(0).max(365),
     serviceLevel: z.int().min(80).max(99),
+    workingDays,
     address: optionalText(500),
     phone: optionalText(40),
     taxNumber: optionalText(60),

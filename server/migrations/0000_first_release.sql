@@ -189,6 +189,7 @@ CREATE TABLE "businesses" (
 	"prices_include_tax" boolean DEFAULT false NOT NULL,
 	"reminder_lead_days" integer DEFAULT 3 NOT NULL,
 	"service_level" integer DEFAULT 95 NOT NULL,
+	"working_days" integer DEFAULT 30 NOT NULL,
 	"address" text,
 	"phone" text,
 	"tax_number" text,
@@ -407,6 +408,77 @@ CREATE TABLE "media" (
 );
 --> statement-breakpoint
 ALTER TABLE "media" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "loan_entries" (
+	"business_id" uuid NOT NULL,
+	"loan_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"date" date NOT NULL,
+	"month" text,
+	"amount" numeric,
+	"principal" numeric NOT NULL,
+	"interest_charged" numeric NOT NULL,
+	"interest_cleared" numeric NOT NULL,
+	"written_off" numeric NOT NULL,
+	"shortfall" numeric NOT NULL,
+	"owed_after" numeric NOT NULL,
+	"terms_before" jsonb,
+	"reason" text,
+	"override_reason" text,
+	"journal_id" uuid,
+	"reversal_of" uuid,
+	"at" timestamp with time zone NOT NULL,
+	"by" uuid NOT NULL,
+	CONSTRAINT "loan_entries_business_id_loan_id_position_pk" PRIMARY KEY("business_id","loan_id","position")
+);
+--> statement-breakpoint
+ALTER TABLE "loan_entries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "loan_kinds" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"position" integer NOT NULL,
+	"annual_rate" numeric DEFAULT '0' NOT NULL,
+	"method" text DEFAULT 'reducing' NOT NULL,
+	"max_salary_months" numeric,
+	"max_months" integer,
+	"min_service_months" integer,
+	"max_open_loans" integer,
+	"max_pay_share" numeric,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "loan_kinds_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "loan_kinds" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "loans" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"kind_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"purpose" text,
+	"paid_out_on" date,
+	"amount" numeric NOT NULL,
+	"monthly_deduction" numeric NOT NULL,
+	"final_payment" numeric NOT NULL,
+	"annual_rate" numeric NOT NULL,
+	"method" text NOT NULL,
+	"flat_interest" numeric NOT NULL,
+	"flat_interest_left" numeric NOT NULL,
+	"start_month" text NOT NULL,
+	"skipped_months" jsonb NOT NULL,
+	"settlement" jsonb,
+	"remaining" numeric NOT NULL,
+	"interest_due" numeric NOT NULL,
+	"written_off" numeric NOT NULL,
+	"behind" numeric NOT NULL,
+	"entry_count" integer NOT NULL,
+	CONSTRAINT "loans_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "loans" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "members" (
 	"business_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -496,16 +568,41 @@ CREATE TABLE "orders" (
 ALTER TABLE "orders" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "payroll_runs" (
 	"business_id" uuid NOT NULL,
-	"id" uuid NOT NULL,
 	"month" text NOT NULL,
+	"id" uuid NOT NULL,
 	"status" text NOT NULL,
 	"working_days" integer NOT NULL,
+	"chosen_days" integer,
+	"digest" text NOT NULL,
+	"version" integer NOT NULL,
+	"approval_id" uuid,
 	"date" date,
-	"approved_at" timestamp with time zone,
-	CONSTRAINT "payroll_runs_business_id_id_pk" PRIMARY KEY("business_id","id")
+	"paid_on" date,
+	CONSTRAINT "payroll_runs_business_id_month_pk" PRIMARY KEY("business_id","month")
 );
 --> statement-breakpoint
 ALTER TABLE "payroll_runs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "payslips" (
+	"business_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"job_title" text,
+	"search_text" text NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"salary" numeric NOT NULL,
+	"days_employed" integer NOT NULL,
+	"absent_days" integer NOT NULL,
+	"bonus" numeric NOT NULL,
+	"gross" numeric NOT NULL,
+	"absence_deduction" numeric NOT NULL,
+	"loan_deduction" numeric NOT NULL,
+	"net" numeric NOT NULL,
+	"loans" jsonb NOT NULL,
+	CONSTRAINT "payslips_business_id_month_employee_id_pk" PRIMARY KEY("business_id","month","employee_id")
+);
+--> statement-breakpoint
+ALTER TABLE "payslips" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "goals" (
 	"business_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -1050,10 +1147,14 @@ ALTER TABLE "draft_lines" ADD CONSTRAINT "draft_lines_business_id_journal_id_jou
 ALTER TABLE "draft_lines" ADD CONSTRAINT "draft_lines_business_id_account_id_accounts_business_id_id_fk" FOREIGN KEY ("business_id","account_id") REFERENCES "public"."accounts"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "draft_lines" ADD CONSTRAINT "draft_lines_business_id_cost_center_id_cost_centers_business_id_id_fk" FOREIGN KEY ("business_id","cost_center_id") REFERENCES "public"."cost_centers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "journal_lines" ADD CONSTRAINT "journal_lines_business_id_journal_id_journals_business_id_id_fk" FOREIGN KEY ("business_id","journal_id") REFERENCES "public"."journals"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "loan_entries" ADD CONSTRAINT "loan_entries_business_id_loan_id_loans_business_id_id_fk" FOREIGN KEY ("business_id","loan_id") REFERENCES "public"."loans"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "loans" ADD CONSTRAINT "loans_business_id_employee_id_employees_business_id_id_fk" FOREIGN KEY ("business_id","employee_id") REFERENCES "public"."employees"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "loans" ADD CONSTRAINT "loans_business_id_kind_id_loan_kinds_business_id_id_fk" FOREIGN KEY ("business_id","kind_id") REFERENCES "public"."loan_kinds"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_business_id_role_id_roles_business_id_id_fk" FOREIGN KEY ("business_id","role_id") REFERENCES "public"."roles"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_business_id_order_id_orders_business_id_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_business_id_item_id_items_business_id_id_fk" FOREIGN KEY ("business_id","item_id") REFERENCES "public"."items"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_business_id_branch_id_branches_business_id_id_fk" FOREIGN KEY ("business_id","branch_id") REFERENCES "public"."branches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payslips" ADD CONSTRAINT "payslips_business_id_employee_id_employees_business_id_id_fk" FOREIGN KEY ("business_id","employee_id") REFERENCES "public"."employees"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "goals" ADD CONSTRAINT "goals_business_id_employee_id_employees_business_id_id_fk" FOREIGN KEY ("business_id","employee_id") REFERENCES "public"."employees"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "goals" ADD CONSTRAINT "goals_business_id_plan_id_improvement_plans_business_id_id_fk" FOREIGN KEY ("business_id","plan_id") REFERENCES "public"."improvement_plans"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "improvement_plans" ADD CONSTRAINT "improvement_plans_business_id_review_id_reviews_business_id_id_fk" FOREIGN KEY ("business_id","review_id") REFERENCES "public"."reviews"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -1123,13 +1224,15 @@ CREATE INDEX "journal_lines_by_cost_center" ON "journal_lines" USING btree ("bus
 CREATE INDEX "journals_by_date" ON "journals" USING btree ("business_id","date","at");--> statement-breakpoint
 CREATE INDEX "journals_made_by_hand" ON "journals" USING btree ("business_id","date","at") WHERE source = 'manual';--> statement-breakpoint
 CREATE UNIQUE INDEX "journals_reversed_once" ON "journals" USING btree ("business_id","reversal_of") WHERE reversal_of is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "loans_by_number" ON "loans" USING btree ("business_id","number");--> statement-breakpoint
+CREATE INDEX "loans_by_employee" ON "loans" USING btree ("business_id","employee_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_by_user" ON "members" USING btree ("business_id","user_id");--> statement-breakpoint
 CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("business_id","user_id","at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("business_id","user_id","at","id") WHERE read_at is null;--> statement-breakpoint
 CREATE INDEX "order_lines_by_item" ON "order_lines" USING btree ("business_id","item_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_by_number" ON "orders" USING btree ("business_id","number");--> statement-breakpoint
 CREATE INDEX "orders_by_status" ON "orders" USING btree ("business_id","status","number");--> statement-breakpoint
-CREATE UNIQUE INDEX "payroll_runs_by_month" ON "payroll_runs" USING btree ("business_id","month");--> statement-breakpoint
+CREATE INDEX "payslips_by_employee" ON "payslips" USING btree ("business_id","employee_id","month");--> statement-breakpoint
 CREATE INDEX "goals_by_employee" ON "goals" USING btree ("business_id","employee_id","due_date");--> statement-breakpoint
 CREATE INDEX "improvement_plans_by_employee" ON "improvement_plans" USING btree ("business_id","employee_id");--> statement-breakpoint
 CREATE INDEX "review_awards_by_review" ON "review_awards" USING btree ("business_id","review_id");--> statement-breakpoint
@@ -1190,6 +1293,9 @@ CREATE POLICY "own_business" ON "draft_lines" AS PERMISSIVE FOR ALL TO public US
 CREATE POLICY "own_business" ON "journal_lines" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "journals" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "media" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "loan_entries" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "loan_kinds" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "loans" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "members" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "roles" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "digests" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
@@ -1198,6 +1304,7 @@ CREATE POLICY "own_business" ON "notifications" AS PERMISSIVE FOR ALL TO public 
 CREATE POLICY "own_business" ON "order_lines" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "orders" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "payroll_runs" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_business" ON "payslips" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "goals" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "improvement_plans" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_business" ON "review_awards" AS PERMISSIVE FOR ALL TO public USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid);--> statement-breakpoint

@@ -1,6 +1,7 @@
 export * from './alerts';
 export * from './debts';
 export * from './journals';
+export * from './loans';
 export * from './returns';
 export * from './reviews';
 export * from './sales';

@@ -24,6 +24,7 @@ export const businesses = pgTable(
     pricesIncludeTax: boolean().notNull().default(false),
     reminderLeadDays: integer().notNull().default(3),
     serviceLevel: integer().notNull().default(95),
+    workingDays: integer().notNull().default(30),
     address: text(),
     phone: text(),
     taxNumber: text(),

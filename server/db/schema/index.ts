@@ -11,6 +11,7 @@ export * from './imports';
 export * from './items';
 export * from './journals';
 export * from './media';
+export * from './loans';
 export * from './members';
 export * from './notifications';
 export * from './orders';

@@ -8,6 +8,7 @@ import { createDefaultAccounts } from '../accounts/system-accounts';
 import { moveSession, type Session } from '../auth/sessions';
 import { requireFounder } from '../auth/sign-up';
 import { findUser, nameFromEmail } from '../auth/users';
+import { createStartingLoanKinds } from '../loans/kinds';
 import { idReused } from '../shared/once';
 import { byId, newId } from '../shared/rows';
 import { decimalsOf } from './settings';
@@ -41,6 +42,7 @@ export async function createBusiness(
     tx.stage.insert(requests, [{ id: input.id, fingerprint, reply: JSON.stringify(business), by }]);
     tx.stage.insert(branches, [{ id: newId(), name: branchName, position: 1 }]);
     createDefaultAccounts(tx);
+    createStartingLoanKinds(tx);
     await installOwner(tx, by, clock.now().toISOString());
     await moveSession(tx.db, session, business.id);
     return business;

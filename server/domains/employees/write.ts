@@ -5,6 +5,7 @@ import type { EmployeeChanges, NewEmployee } from '@erp/core/schemas/employees';
 import { eq, ne } from 'drizzle-orm';
 import { employees, members, salaries } from '../../db/schema';
 import { invalid, notFound, refused } from '../../failure';
+import { followEmployee } from '../loans/follow-employee';
 import { firstOpenMonth, holdPayroll } from '../payroll/months';
 import { requireOpenBranch, requirePermission } from '../shared/access';
 import { money, readAmount } from '../shared/amounts';
@@ -72,6 +73,9 @@ export async function createEmployee(ctx: Context, input: NewEmployee) {
   return getEmployee(ctx, input.id);
 }
 
+/** The fields that decide which days are paid. */
+const paidDays = ['hireDate', 'leaveDate', 'active'] as const;
+
 export async function updateEmployee(ctx: Context, id: string, input: EmployeeChanges) {
   const { salary, salaryFrom, ...changes } = input;
   holdPayroll(ctx);
@@ -87,6 +91,7 @@ export async function updateEmployee(ctx: Context, id: string, input: EmployeeCh
     if (after.userId) await requireLinkable(ctx, after.userId);
     audit(ctx, { action: 'employee.link_changed', ...subjectOf(after) });
   }
+  if (paidDays.some((field) => after[field] !== before[field])) requireNotSelf(ctx, before);
   if (salary !== undefined) {
     requirePermission(ctx, ...seesSalaries);
     const month = salaryFrom ?? (await firstOpenMonth(ctx));
@@ -95,6 +100,7 @@ export async function updateEmployee(ctx: Context, id: string, input: EmployeeCh
     }
   }
   ctx.stage.upsert(employees, [after]);
+  await followEmployee(ctx, before, after);
   announceStaff(ctx);
   return getEmployee(ctx, id);
 }

@@ -43,3 +43,13 @@ export async function requireOpenFrom(tx: Transaction, month: string, field = 'm
   const last = await lastApprovedMonth(tx);
   if (last && last >= month) throw monthApproved(last, field);
 }
+
+export type RunRow = typeof payrollRuns.$inferSelect;
+
+export async function runOf(tx: Transaction, month: string): Promise<RunRow | undefined> {
+  const [run] = await tx.db
+    .select()
+    .from(payrollRuns)
+    .where(own(tx, payrollRuns, eq(payrollRuns.month, month)));
+  return run;
+}
