@@ -127,6 +127,7 @@ export const certificateHead = z.object({
   issuedOn: day.nullable(),
   paidOn: day.nullable(),
 });
+export type CertificateHead = z.output<typeof certificateHead>;
 
 export const certificate = certificateHead.extend({
   projectName: z.string(),

@@ -3,6 +3,11 @@ import { seesProfit, seesReports, seesSales, seesStock } from '@erp/core/permiss
 import type { IconName } from '@/components/ui';
 import { accountsText } from '@/i18n/accounts';
 import { customersText } from '@/i18n/customers';
+import { exceptionsText } from '@/i18n/exceptions';
+import { productionText } from '@/i18n/production';
+import { projectsText } from '@/i18n/projects';
+import { returnsText } from '@/i18n/returns';
+import { shiftsText } from '@/i18n/shifts';
 import { itemsText } from '@/i18n/items';
 import { journalsText } from '@/i18n/journals';
 import { countsText } from '@/i18n/reconciliations';
@@ -45,6 +50,27 @@ export const modules: AppModule[] = [
     group: 'sell',
     access: seesSales,
     tabRank: 30,
+  },
+  {
+    href: '/returns',
+    title: () => returnsText.t('title'),
+    icon: 'keyboard-return',
+    group: 'sell',
+    access: ['pos.return', 'pos.void'],
+  },
+  {
+    href: '/shifts',
+    title: () => shiftsText.t('title'),
+    icon: 'cash-multiple',
+    group: 'sell',
+    access: seesSales,
+  },
+  {
+    href: '/exceptions',
+    title: () => exceptionsText.t('title'),
+    icon: 'flag-outline',
+    group: 'sell',
+    access: ['admin', 'pos.void'],
   },
 
   // Stock
@@ -115,6 +141,22 @@ export const modules: AppModule[] = [
   },
 
   // Projects and production
+  {
+    href: '/projects',
+    title: () => projectsText.t('title'),
+    icon: 'hard-hat',
+    group: 'work',
+    access: ['proj.manage'],
+    tabRank: 38,
+  },
+  {
+    href: '/production',
+    title: () => productionText.t('title'),
+    icon: 'factory',
+    group: 'work',
+    access: ['prod.manage'],
+    tabRank: 32,
+  },
 
   // The business
   {

@@ -6,11 +6,17 @@ import { currentFormat } from './current-format';
 import { loadLanguage } from './language';
 import { usePreferences } from './preferences';
 import { useSessions } from './sessions';
+import { useDrawers } from './shifts';
 
 /** Reads what the device has stored. It needs no network. */
 export async function startUp() {
-  await Promise.all([usePreferences.persist.rehydrate(), useSessions.persist.rehydrate()]);
+  await Promise.all([
+    usePreferences.persist.rehydrate(),
+    useSessions.persist.rehydrate(),
+    useDrawers.persist.rehydrate(),
+  ]);
   onOtherTabWrite('sessions', () => void useSessions.persist.rehydrate());
+  onOtherTabWrite('drawers', () => void useDrawers.persist.rehydrate());
   addFormats(currentFormat);
   watchConnection();
   await loadLanguage();

@@ -9,7 +9,9 @@ import { DetailScreen, useRouteId } from '../layout';
 import { ReceiptActions } from '../receipts/ReceiptActions';
 import { ReferenceCode } from '../receipts/ReceiptPaper';
 import { useReceiptWords } from '../receipts/useReceiptWords';
-import { Card, Fact, Facts, Notice, Row, Rows, Summary } from '../ui';
+import { undoActions } from '../returns/sale-actions';
+import { SaleReturns } from '../returns/SaleReturns';
+import { Actions, Card, Fact, Facts, Notice, Row, Rows, Summary } from '../ui';
 import { paymentName, salePill, saleTitle } from './sale-row';
 
 function SaleRecord({ sale }: { sale: Sale }) {
@@ -39,6 +41,7 @@ function SaleRecord({ sale }: { sale: Sale }) {
       </Summary>
       {!!sale.voidReason && <Notice tone="neutral" title={t('voided')} text={sale.voidReason} />}
       {sale.number !== null && <ReceiptActions receipt={sale} />}
+      <Actions actions={undoActions(sale)} />
       <Rows>
         {!!sale.customerName && (
           <Row
@@ -66,6 +69,7 @@ function SaleRecord({ sale }: { sale: Sale }) {
         ))}
       </Rows>
       <Facts facts={[...words.totals, ...words.payments]} />
+      <SaleReturns saleId={sale.id} />
       <Card>
         {words.facts.map((fact) => (
           <Fact key={fact.label} {...fact} />

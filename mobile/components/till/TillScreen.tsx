@@ -3,6 +3,7 @@ import { useBranches, useMember } from '@/hooks';
 import { useText } from '@/i18n';
 import { dotted } from '@/i18n/format';
 import { tillText } from '@/i18n/till';
+import { useDrawers } from '@/services/shifts';
 import type { Station } from '@/services/till/till';
 import { Screen } from '../layout';
 import { Empty } from '../ui';
@@ -13,9 +14,10 @@ export function TillScreen() {
   const t = useText(tillText);
   const member = useMember();
   const { working, open } = useBranches();
+  const shiftId = useDrawers((drawers) => working && drawers[working.id]);
   const station = useMemo<Station | undefined>(
-    () => working && { member, branchId: working.id, branches: open },
-    [member, working, open],
+    () => working && { member, branchId: working.id, branches: open, shiftId },
+    [member, working, open, shiftId],
   );
   return (
     <Screen

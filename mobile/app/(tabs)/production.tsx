@@ -1,0 +1,1 @@
+export { WorkOrderList as default } from '@/components/production/WorkOrderList';

@@ -1,0 +1,1 @@
+export { BomEditor as default } from '@/components/production/BomEditor';

@@ -1,0 +1,1 @@
+export { BomList as default } from '@/components/production/BomList';

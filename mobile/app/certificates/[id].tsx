@@ -1,0 +1,1 @@
+export { CertificateDetail as default } from '@/components/projects/CertificateDetail';

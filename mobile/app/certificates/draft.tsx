@@ -1,0 +1,1 @@
+export { CertificateEditor as default } from '@/components/projects/CertificateEditor';

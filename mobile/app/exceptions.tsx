@@ -1,0 +1,1 @@
+export { ExceptionList as default } from '@/components/exceptions/ExceptionList';

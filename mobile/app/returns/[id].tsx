@@ -1,0 +1,1 @@
+export { ReturnDetail as default } from '@/components/returns/ReturnDetail';

@@ -1,0 +1,1 @@
+export { FindSale as default } from '@/components/returns/FindSale';

@@ -1,0 +1,1 @@
+export { ReturnList as default } from '@/components/returns/ReturnList';

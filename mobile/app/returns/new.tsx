@@ -1,0 +1,1 @@
+export { NewReturn as default } from '@/components/returns/NewReturn';

@@ -1,0 +1,1 @@
+export { ShiftDetail as default } from '@/components/shifts/ShiftDetail';

@@ -1,0 +1,1 @@
+export { DaySummary as default } from '@/components/shifts/DaySummary';

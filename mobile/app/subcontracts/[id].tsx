@@ -1,0 +1,1 @@
+export { SubcontractDetail as default } from '@/components/projects/SubcontractDetail';

@@ -1,0 +1,1 @@
+export { WorkOrderDetail as default } from '@/components/production/WorkOrderDetail';

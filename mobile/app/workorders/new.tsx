@@ -1,0 +1,1 @@
+export { NewWorkOrder as default } from '@/components/production/NewWorkOrder';
