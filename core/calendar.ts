@@ -3,17 +3,32 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
+import { parseISO } from 'date-fns/parseISO';
 
 // Days are `YYYY-MM-DD` and months `YYYY-MM`: they compare as text and belong to no zone.
-const readDay = (day: string) => new TZDate(Date.parse(day), 'UTC');
+const readDay = (day: string) => parseISO(day);
 const writeDay = (date: Date) => formatISO(date, { representation: 'date' });
 
+const dayFormats = new Map<string, Intl.DateTimeFormat>();
+
 /** The day that an instant falls on in a time zone. */
-export const dayIn = (timeZone: string, instant: Date) => writeDay(new TZDate(instant, timeZone));
+export function dayIn(timeZone: string, instant: Date): string {
+  const format =
+    dayFormats.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    });
+  dayFormats.set(timeZone, format);
+  const [month, day, year] = format.format(instant).split('/');
+  return `${year}-${month}-${day}`;
+}
 
 export const hourIn = (timeZone: string, instant: Date) => new TZDate(instant, timeZone).getHours();
 
-/** The instant at which a day begins in a time zone. */
+/** The instant at which a day begins in a time zone. Not for the app: TZDate fails on Hermes. */
 export function startOfDayIn(timeZone: string, day: string): Date {
   const date = readDay(day);
   return new Date(+new TZDate(date.getFullYear(), date.getMonth(), date.getDate(), timeZone));
