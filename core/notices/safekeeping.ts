@@ -17,7 +17,7 @@ export const safekeepingNotices = {
       body: '{{name}} asked for it. An Owner can cancel until {{due, day}}.',
     },
     ar: {
-      title: 'سيُحذف هذا النشاط التجاري',
+      title: 'ستُحذف هذه المنشأة',
       body: 'بطلب من {{name}}. يمكن للمالك الإلغاء حتى {{due, day}}.',
     },
   },

@@ -42,7 +42,7 @@ async function warnOwners(ctx: Context) {
       to: { anyOf: ['admin'] },
       except: [ctx.member.userId],
       values: { name, due },
-      link: '/deletion',
+      link: '/settings/deletion',
     },
   ]);
   const owners = await selectMembers(ctx).where(
