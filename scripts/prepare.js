@@ -1,11 +1,26 @@
 // npm runs this before it packs the project, also for an install from a git URL. It runs it after
 // an install within the checkout too, where building can wait for `npm start`.
 import { execFileSync } from 'node:child_process';
-import { relative } from 'node:path';
+import fs from 'node:fs';
+import { basename, join, relative } from 'node:path';
 import { root } from './lib/run.js';
 
-const { npm_command: command = '', npm_config_local_prefix: project = root } = process.env;
-if (['pack', 'publish'].includes(command) || relative(project, root) !== '') {
+const { env } = process;
+const packing = ['pack', 'publish'].includes(env.npm_command);
+const forAnotherProject = relative(env.npm_config_local_prefix ?? root, root) !== '';
+const fetchingBuildTools = Boolean(env._PACOTE_NO_PREPARE_);
+
+/** A global install from git links to npm's temporary clone, and would vanish with it. */
+function unlinkClone() {
+  if (env.npm_config_global !== 'true' || !basename(root).startsWith('git-clone')) return;
+  const installed = join(env.npm_config_global_prefix, 'lib/node_modules', env.npm_package_name);
+  if (!fs.existsSync(installed) || relative(fs.realpathSync(installed), root) !== '') return;
+  fs.unlinkSync(installed);
+  fs.mkdirSync(installed);
+}
+
+if ((packing || forAnotherProject) && !fetchingBuildTools) {
   // Progress goes to standard error, since callers read the archive's name from standard output.
   execFileSync(process.execPath, ['scripts/build.js'], { cwd: root, stdio: ['ignore', 2, 2] });
+  unlinkClone();
 }
