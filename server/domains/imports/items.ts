@@ -4,6 +4,7 @@ import type { ItemValues } from '@erp/core/rules/imports/items';
 import type { PlannedRow } from '@erp/core/rules/imports/plan';
 import { eq, exists } from 'drizzle-orm';
 import { items, stockLevels, stockMoves } from '../../db/schema';
+import { reviewItems } from '../alerts/review';
 import { identityOf } from '../items/identity';
 import { announceItems } from '../items/write';
 import { audit } from '../shared/audit';
@@ -111,6 +112,11 @@ async function saveItems(ctx: Context, compared: Compared[], branchId: string | 
   if (branchId && lines.length > 0) {
     await receiveStock(ctx, { id: newId(), branchId, lines, paidFrom: 'opening' });
   }
+  // After the opening stock, so that a new level is not held against the empty shelf before it.
+  const rewatched = compared.filter(
+    ({ isNew, changes }) => !isNew && ('reorderLevel' in changes || 'tracked' in changes),
+  );
+  if (rewatched.length > 0) await reviewItems(ctx, idsOf(rewatched));
   if (compared.some(({ fields }) => fields.length > 0)) announceItems(ctx);
 }
 

@@ -7,6 +7,7 @@ import { runInChild } from '../../child-process';
 import { growthWatcher } from '../../db/statistics';
 import { Failure } from '../../failure';
 import type { Caller } from '../../http/route';
+import { inOneMessage } from '../alerts/tell';
 import { can, requireOpenBranch, worksIn } from '../shared/access';
 import type { Context } from '../shared/context';
 import { pagesOf } from '../shared/in-steps';
@@ -94,11 +95,13 @@ export async function importFile<Values>(
 ) {
   const job = await jobFor(caller, importer, path, query);
   const { importId } = query;
-  if (!importId) return runSteps(caller, importer, job);
+  const run = () =>
+    inOneMessage(caller.step, (step) => runSteps({ ...caller, step }, importer, job));
+  if (!importId) return run();
 
   await caller.step((ctx) => beginProgress(ctx, importId));
   try {
-    const report = await runSteps(caller, importer, job);
+    const report = await run();
     const end = { status: 'done', done: report.rows, total: report.rows, report } as const;
     await caller.step((ctx) => noteProgress(ctx, importId, end));
     return report;

@@ -84,10 +84,14 @@ export async function moveStock(
   });
 
   ctx.stage.insert(stockMoves, rows);
-  const crossings = [...changed].flatMap(
-    ([level, { item, qtyBefore }]) => flagLevel(ctx, item, level, qtyBefore) ?? [],
-  );
-  saveLevels(ctx, [...changed.keys()], at);
+  const backdated = at !== ctx.now && dayIn(ctx.business.timeZone, new Date(at)) < ctx.today;
+  const crossings = [...changed].flatMap(([level, { item, qtyBefore }]) => {
+    level.version++;
+    level.changedAt = ctx.now;
+    if (backdated) level.backdatedMoves++;
+    return flagLevel(ctx, item, level, qtyBefore) ?? [];
+  });
+  saveLevels(ctx, [...changed.keys()]);
   if (crossings.length > 0) await recordCrossings(ctx, crossings, { cause: type, by });
   if (recosted.size > 0) await saveCosts(ctx, [...recosted]);
   return [...corrections].flatMap(([branchId, amount]) => [
@@ -96,14 +100,8 @@ export async function moveStock(
   ]);
 }
 
-function saveLevels(ctx: Context, levels: HeldLevel[], at: string) {
+function saveLevels(ctx: Context, levels: HeldLevel[]) {
   if (levels.length === 0) return;
-  const backdated = at !== ctx.now && dayIn(ctx.business.timeZone, new Date(at)) < ctx.today;
-  for (const level of levels) {
-    level.version++;
-    if (backdated) level.backdatedMoves++;
-    level.changedAt = ctx.now;
-  }
   ctx.stage.upsert(stockLevels, levels);
 
   const changes = levels.map(({ itemId, branchId, qty, version }) => ({
