@@ -60,7 +60,7 @@ function ReturnForm({ sale }: { sale: Sale }) {
           <ReturnLines sold={sale.lines} {...control} />
         ),
       },
-      mine.length > 1 && { name: 'branchId', type: 'branch', label: t('takenAt') },
+      mine.length > 1 && { name: 'branchId', type: 'branch', label: t('takenAt'), optional: false },
       {
         name: 'method',
         type: 'choice',

@@ -5,6 +5,8 @@ import { useBranches } from '@/hooks';
 import { useText } from '@/i18n';
 import { commonText } from '@/i18n/common';
 import { pinText } from '@/i18n/pin';
+import { returnsText } from '@/i18n/returns';
+import { shiftsText } from '@/i18n/shifts';
 import { syncText } from '@/i18n/sync';
 import { tillText } from '@/i18n/till';
 import { emptyCart } from '@/services/till/cart';
@@ -49,6 +51,12 @@ function useChoices(): Choice[] {
       act: () => counter.showReceipt(true),
     },
     mine.length > 1 && { icon: 'store-outline', title: t('changeBranch'), act: changeBranch },
+    {
+      icon: 'keyboard-return',
+      title: returnsText.t('new'),
+      act: () => router.push('/returns/find'),
+    },
+    { icon: 'cash-multiple', title: shiftsText.t('title'), act: () => router.push('/shifts') },
     { icon: 'cloud-sync-outline', title: sync('title'), act: () => router.push('/sync') },
     cart.lines.length > 0 && { icon: 'cart-remove', title: t('clear'), act: clear },
   ];
