@@ -8,3 +8,6 @@ export const onOtherTabWrite: (prefix: string, listener: () => void) => () => vo
 
 /** Has the browser ask before the tab is closed. Returns the way to stop. */
 export const askBeforeClosing = (): (() => void) => () => {};
+
+/** Returns the browser to the entry of its history that its own Back button has just left. */
+export const undoBrowserBack = (): void => {};

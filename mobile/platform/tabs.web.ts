@@ -15,3 +15,5 @@ export const askBeforeClosing: typeof Phone.askBeforeClosing = () => {
   addEventListener('beforeunload', ask);
   return () => removeEventListener('beforeunload', ask);
 };
+
+export const undoBrowserBack: typeof Phone.undoBrowserBack = () => history.forward();

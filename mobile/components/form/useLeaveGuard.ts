@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { askBeforeClosing } from '@/platform/tabs';
+import { askBeforeClosing, undoBrowserBack } from '@/platform/tabs';
 import { confirmDiscard } from '../overlays';
 
 /** Asks before the screen, or the browser tab, is left with something unsaved. */
@@ -13,6 +13,7 @@ export function useLeaveGuard(
     async function leaveIfSafe() {
       if (!(await stillUnsaved()) || (await confirmDiscard())) navigation.dispatch(data.action);
     }
+    if (data.action.type === 'RESET') undoBrowserBack();
     void leaveIfSafe();
   });
   useEffect(() => (unsaved ? askBeforeClosing() : undefined), [unsaved]);

@@ -1,6 +1,7 @@
 import { itemsApi } from '@erp/core/api/items';
 import type { Item } from '@erp/core/schemas/items';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { FormScreen, useApiForm } from '@/components/form';
 import { LoadedScreen } from '@/components/layout';
 import { useApiQuery } from '@/hooks';
@@ -22,7 +23,7 @@ export function NewItem() {
 function ItemChanges({ item }: { item: Item }) {
   const t = useText(itemsText);
   // An item made at the till is untracked only because nobody there could say what its stock was.
-  const proposed = item.incomplete ? { tracked: true } : {};
+  const [proposed] = useState(item.incomplete ? { tracked: true } : {});
   const form = useApiForm(itemsApi.update, {
     params: { id: item.id },
     initial: { ...item, ...proposed },

@@ -1,0 +1,32 @@
+import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+import { join } from 'node:path';
+import { openSession } from '@/services/auth';
+import { usePreferences } from '@/services/preferences';
+import { queryClient } from '@/services/query-client';
+
+/** The stand-in's shop, which has data in every module and is shared by all test files. */
+export const shop = JSON.parse(process.env.STAND_IN_SHOP);
+export const routeFiles = getMockContext(join(__dirname, '../../app'));
+
+// Any finite time would leave timers that keep Jest running.
+queryClient.setQueryDefaults([], { gcTime: Infinity });
+
+/** After this, `call` and `write` act as that user too. By default it is the shop's Owner. */
+export async function signIn(tokens = shop.tokens) {
+  usePreferences.setState({ serverAddress: shop.url });
+  await openSession(tokens);
+}
+
+export async function readsFinished() {
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0), { timeout: 30_000, interval: 10 });
+  await act(() => new Promise((resolve) => setTimeout(resolve)));
+}
+
+/** Starts the whole app at a path. */
+export async function openApp(path = '/') {
+  render(<ExpoRoot context={routeFiles} location={path} />);
+  await screen.findAllByRole('heading', {}, { timeout: 30_000, interval: 10 });
+  await readsFinished();
+}

@@ -1,0 +1,42 @@
+// Stand-ins for the parts of a phone that the Expo presets leave out.
+import 'expo-router/testing-library';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+    deleteItemAsync: async (key) => void keychain.delete(key),
+  };
+});
+
+// An event stream that never speaks.
+jest.mock('expo/fetch', () => ({
+  fetch: (_url, { signal }) =>
+    new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+}));
+
+// FlashList draws no row until it has been measured.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
+}));
+
+jest.mock('expo-sqlite/kv-store', () => ({
+  SQLiteStorage: class {
+    rows = new Map();
+    getAllKeys = async () => [...this.rows.keys()];
+    multiGet = async (keys) => keys.map((key) => [key, this.rows.get(key) ?? null]);
+    multiSet = async (pairs) => pairs.forEach(([key, value]) => this.rows.set(key, value));
+    multiRemove = async (keys) => keys.forEach((key) => this.rows.delete(key));
+  },
+}));
