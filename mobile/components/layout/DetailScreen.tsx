@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Loaded, usableData, type Read } from '../ui';
 import { Screen, type ScreenProps } from './Screen';
 
@@ -38,10 +38,13 @@ export function LoadedScreen<Data>({
   children,
   ...screen
 }: Pick<DetailScreenProps<Data>, 'title' | 'access' | 'query' | 'children'>) {
-  const data = usableData(query);
+  // What an earlier visit read may be out of date, and an editor would save it back.
+  const [fresh, setFresh] = useState(!query.isFetching);
+  if (!fresh && !query.isFetching) setFresh(true);
+  const data = fresh ? usableData(query) : undefined;
   if (data !== undefined) return children(data);
   return (
-    <DetailScreen {...screen} query={query}>
+    <DetailScreen {...screen} query={{ ...query, data }}>
       {children}
     </DetailScreen>
   );

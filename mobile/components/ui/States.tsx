@@ -92,6 +92,7 @@ export function Failed({ error, onRetry }: { error: unknown; onRetry: Action }) 
 export interface Read<Data> {
   data: Data | undefined;
   error: unknown;
+  isFetching?: boolean;
   refetch: () => Promise<unknown>;
 }
 
