@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { text } from './common';
 
 export const photoLimits = { megabytes: 15, megapixels: 120 };
 
@@ -6,4 +7,4 @@ export const photoLimits = { megabytes: 15, megapixels: 120 };
 export const uploadedPhoto = z.object({ url: z.string() });
 
 /** Null takes the photo away. */
-export const itemPhoto = z.strictObject({ url: z.string().max(200).nullable() });
+export const itemPhoto = z.strictObject({ url: text().nullable() });
