@@ -59,6 +59,8 @@ export interface ListScreenProps<E extends ListEndpoint> extends Omit<
   initialFilter?: number;
   create?: { label: string; access?: Guard } & ({ href: Href } | { onPress: Action });
   empty?: EmptyProps;
+  /** Header buttons that act on the rows as they are searched and filtered, such as an export. */
+  listActions?: (shown: RequestOf<E>) => ReactNode;
   /** Above the rows; it scrolls with them. */
   header?: ReactNode;
   /** On a wide window, the screen shown beside the list in place of following a row's `href`. */
@@ -80,11 +82,8 @@ export function ListScreen<E extends ListEndpoint>(props: ListScreenProps<E>) {
   const q = useDebounced(typed.trim()) || undefined;
   const filter = filters?.[filterIndex];
   const { params, query } = (props.request ?? {}) as AnyRequest;
-  const list = usePages(
-    endpoint,
-    { params, query: { q, ...query, ...filter?.query } },
-    { enabled: can(access), keepPrevious: true },
-  );
+  const shown = { params, query: { q, ...query, ...filter?.query } };
+  const list = usePages(endpoint, shown, { enabled: can(access), keepPrevious: true });
   const records = usableData(list) ?? [];
   const pull = usePullToRefresh(list.refetch);
 
@@ -127,6 +126,7 @@ export function ListScreen<E extends ListEndpoint>(props: ListScreenProps<E>) {
         actions={
           <>
             {props.actions}
+            {records.length > 0 && props.listActions?.(shown as RequestOf<E>)}
             {creation && !untouched && (
               <IconButton
                 filled

@@ -38,7 +38,7 @@ function Trend({ trend }: Pick<Performance, 'trend'>) {
   const format = useFormat();
   const endOf = (period: string) => {
     const month = monthOf(daysOfPeriod(period).to);
-    return `${format.shortMonth(month)} ${month.slice(2, 4)}`;
+    return `${format.shortMonth(month)} ${month.slice(0, 4)}`;
   };
   return (
     <Card>

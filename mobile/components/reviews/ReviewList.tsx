@@ -25,7 +25,7 @@ export function ReviewList() {
         ...reviewStatuses.map((status) => ({ label: t(`status.${status}`), query: { status } })),
         { label: t('disagreed'), query: { disagreed: true } },
       ]}
-      actions={<ExportButton query={query} />}
+      listActions={(shown) => <ExportButton {...shown} />}
       create={{ label: t('new'), href: '/reviews/new' }}
       empty={{ icon: 'star-check-outline', title: t('none'), text: t('noneHelp') }}
       pane={({ id }) => <ReviewScreen id={id} />}

@@ -37,6 +37,11 @@ export function ToDo() {
     subtitle: when(review),
     href: `/reviews/${review.id}`,
   });
+  function reviewerTask(review: ReviewSummary): RowProps {
+    const row = reviewRow(review);
+    const merelyDue = row.pill && row.pill.tone === 'warning';
+    return { ...row, icon: 'star-outline', subtitle: when(review), pill: !merelyDue && row.pill };
+  }
   const waitsForMe = ({ status, selfReview, selfSubmittedAt }: ReviewSummary) =>
     status === 'shared' || (status === 'draft' && selfReview && !selfSubmittedAt);
 
@@ -48,7 +53,7 @@ export function ToDo() {
       subtitle: reviewerName,
       href: `/reviews/feedback/${id}`,
     })),
-    ...(assigned.data ?? []).map((review) => ({ ...reviewRow(review), subtitle: when(review) })),
+    ...(assigned.data ?? []).map(reviewerTask),
   ];
   if (awards?.length) {
     const subtitle = format.list([...new Set(awards.map((award) => award.employeeName))]);

@@ -2,7 +2,6 @@ import type { Review } from '@erp/core/schemas/reviews';
 import { Column, Inline, Notice, Summary, Text } from '@/components/ui';
 import { useFormat } from '@/hooks';
 import { useText } from '@/i18n';
-import { dotted } from '@/i18n/format';
 import { stepsText } from '@/i18n/review-steps';
 import { reviewsText } from '@/i18n/reviews';
 import { ratingLabel } from '@/services/reviews/wording';
@@ -53,19 +52,21 @@ export function Verdict({ review }: { review: Review }) {
       pill={reviewPill(review, format.today())}
     >
       {!!score && (
-        <Inline gap="md">
+        <Inline gap="lg" wrap spread style={{ rowGap: 0 }}>
           <Text variant="display" tone="brand" numeric>
             {weightedScore}
+            <Text tone="muted">{` ${t('outOf')}`}</Text>
           </Text>
-          <Column grow gap="none">
+          <Column gap="none">
             <Text variant="label">{ratingLabel(score)}</Text>
-            <Text variant="caption" tone="muted">
-              {dotted(
-                t('outOf'),
-                selfScore && `${t('selfReview')} ${selfScore}`,
-                ratedScore !== weightedScore && steps('adjustedFrom', { score: ratedScore }),
-              )}
-            </Text>
+            {!!selfScore && (
+              <Text variant="caption" tone="muted">{`${t('selfReview')}: ${selfScore}`}</Text>
+            )}
+            {ratedScore !== weightedScore && (
+              <Text variant="caption" tone="muted">
+                {steps('adjustedFrom', { score: ratedScore })}
+              </Text>
+            )}
           </Column>
         </Inline>
       )}

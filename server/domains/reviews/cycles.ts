@@ -9,6 +9,7 @@ import { findBranch, requireBranch, requireOpenBranch } from '../shared/access';
 import type { BusinessContext, Context } from '../shared/context';
 import { newId, own } from '../shared/rows';
 import { enrolStaff } from './enrol';
+import { skipUnbegun, takeOverLapsed } from './lapsed';
 import { findCycle, getCycle } from './read-cycles';
 import { sendReminders } from './reminders';
 import { selectRoster, type CycleRow } from './roster';
@@ -44,6 +45,7 @@ async function startCycle(
 ) {
   const cycle = { ...terms, openedOn: ctx.today, remindedOn: ctx.today, closedAt: null };
   saveCycle(ctx, cycle);
+  await takeOverLapsed(ctx, cycle);
   await enrolStaff(ctx, cycle);
 }
 
@@ -93,18 +95,7 @@ export async function updateCycle(ctx: Context, id: string, changes: ReviewCycle
 export async function closeCycle(ctx: Context, id: string) {
   const cycle = requireOpen(await beginCycleChange(ctx, id));
   saveCycle(ctx, { ...cycle, closedAt: ctx.now });
-  await ctx.db
-    .update(reviews)
-    .set({ status: 'skipped' })
-    .where(
-      own(
-        ctx,
-        reviews,
-        eq(reviews.cycleId, id),
-        eq(reviews.status, 'draft'),
-        eq(reviews.revision, 0),
-      ),
-    );
+  await skipUnbegun(ctx, cycle);
   return getCycle(ctx, id);
 }
 

@@ -21,8 +21,14 @@ export async function hireTeam(shop) {
   const hr = await shop.hire('HR officer', [main, harbour]);
   await hr.patch('/me', { name: 'Hana' });
   const manager = await recruit('Mona', 'Storekeeper');
-  const cashier = await recruit('Sami', 'Cashier', { managerId: manager.employeeId, jobTitle: 'Cashier' });
-  const { id: templateId } = await hr.post('/review-templates', { name: 'General', criteria: CRITERIA });
+  const cashier = await recruit('Sami', 'Cashier', {
+    managerId: manager.employeeId,
+    jobTitle: 'Cashier',
+  });
+  const { id: templateId } = await hr.post('/review-templates', {
+    name: 'General',
+    criteria: CRITERIA,
+  });
 
   return {
     hr,
@@ -39,6 +45,20 @@ export async function hireTeam(shop) {
     },
 
     openCycle: (fields = {}) =>
-      hr.post('/review-cycles', { period: '2026-Q1', branchIds: [main], templateId, dueDate: '2999-01-01', ...fields }),
+      hr.post('/review-cycles', {
+        period: '2026-Q1',
+        branchIds: [main],
+        templateId,
+        dueDate: '2999-01-01',
+        ...fields,
+      }),
   };
+}
+
+export const noticesOf = async (client, kind) =>
+  (await client.all('/notifications')).filter((notice) => notice.kind === kind);
+
+export async function finish(writer, review, ratings = [5, 3]) {
+  await writer.patch(review, { ratings });
+  return writer.post(`${review}/submit`);
 }

@@ -66,8 +66,9 @@ export async function startServer({ env = {}, around = (app) => app, ...replaced
       const { user, member } = await client.get('/me');
       return Object.assign(client, { email, userId: user.id, memberId: member?.id });
     },
-    async runJobs() {
-      for (const job of jobs) await job.run(services);
+    /** All of them, or the one named. */
+    async runJobs(name) {
+      for (const job of jobs) if (!name || job.name === name) await job.run(services);
     },
     async close() {
       listener.close().closeAllConnections();

@@ -28,26 +28,22 @@ export function AtHand({ review }: { review: Review }) {
   const panels = [
     {
       title: t('facts'),
-      icon: 'chart-box-outline' as const,
       content: <ReviewFacts review={review} />,
     },
     !own && {
       title: t('notes'),
-      icon: 'notebook-outline' as const,
       count: notes.data?.length,
       content: <Notes employeeId={employeeId} />,
       action: { label: t('addNote'), onPress: () => addNote(employeeId) },
     },
     feedback && {
       title: steps('feedback'),
-      icon: 'comment-account-outline' as const,
       count: feedback.filter(({ answer }) => answer).length,
       content: <FeedbackList feedback={feedback} />,
       action: { label: steps('ask'), onPress: () => askForFeedback(review) },
     },
     {
       title: t('goals'),
-      icon: 'flag-outline' as const,
       count: goals.data?.length,
       content: <Goals employeeId={employeeId} own={own} />,
       action: !own && { label: t('addGoal'), onPress: () => addGoal(employeeId) },
@@ -63,10 +59,9 @@ export function AtHand({ review }: { review: Review }) {
         style={styles.bar}
         contentContainerStyle={styles.chips}
       >
-        {panels.map(({ title, icon, count }) => (
+        {panels.map(({ title, count }) => (
           <Chip
             key={title}
-            icon={icon}
             label={count ? `${title} ${count}` : title}
             onPress={() => open(title)}
           />

@@ -20,6 +20,8 @@ export function useDraft(review: Review) {
     const timer = dirty ? setTimeout(() => void draft.save(), PAUSE_BEFORE_SAVING_MS) : undefined;
     return () => clearTimeout(timer);
   }, [draft, dirty, edits, online]);
+  // A pane beside a list is closed without leaving the screen.
+  useEffect(() => () => void draft.save(), [draft]);
   useLeaveGuard(dirty, async () => !(await draft.save()));
 
   const saved = fieldsOf(state.review);

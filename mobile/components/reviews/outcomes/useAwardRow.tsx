@@ -26,7 +26,9 @@ export function useAwardRow(headedBy: 'person' | 'kind') {
   return (award: Award): RowProps => {
     const { id, kind, month, status } = award;
     const percent = award.percent && format.percent(award.percent);
-    const amount = award.amount && format.money(award.amount);
+    // Both together tell the salary, which only the approvers' locked list may show.
+    const withAmount = !percent || headedBy === 'person';
+    const amount = withAmount && award.amount ? format.money(award.amount) : undefined;
     const remark = award.declineReason ?? award.note;
     const question = {
       params: { id },
