@@ -1,4 +1,6 @@
 import type { Access } from '@erp/core/api/endpoint';
+import { exportsAnyList } from '@erp/core/api/exports';
+import { importsAnyKind } from '@erp/core/api/imports';
 import { seesProfit, seesReports, seesSales, seesStock } from '@erp/core/permissions';
 import type { IconName } from '@/components/ui';
 import { accountsText } from '@/i18n/accounts';
@@ -8,6 +10,8 @@ import { productionText } from '@/i18n/production';
 import { projectsText } from '@/i18n/projects';
 import { returnsText } from '@/i18n/returns';
 import { shiftsText } from '@/i18n/shifts';
+import { exportsText } from '@/i18n/exports';
+import { importsText } from '@/i18n/imports';
 import { itemsText } from '@/i18n/items';
 import { journalsText } from '@/i18n/journals';
 import { countsText } from '@/i18n/reconciliations';
@@ -159,6 +163,20 @@ export const modules: AppModule[] = [
   },
 
   // The business
+  {
+    href: '/import',
+    title: () => importsText.t('title'),
+    icon: 'file-import-outline',
+    group: 'business',
+    access: importsAnyKind,
+  },
+  {
+    href: '/export',
+    title: () => exportsText.t('title'),
+    icon: 'file-export-outline',
+    group: 'business',
+    access: exportsAnyList,
+  },
   {
     href: '/settings',
     title: () => settingsText.t('title'),

@@ -1,3 +1,5 @@
+import { ItemPhoto } from '@/components/photos/ItemPhoto';
+import { SendPhotos } from '@/components/photos/SendPhotos';
 import { OverdueFigure, ProfitFigure } from '@/components/reports/DashboardFigures';
 import { KeepInStep } from '@/components/sync/KeepInStep';
 import { SyncBanner } from '@/components/sync/SyncBanner';
@@ -11,13 +13,13 @@ export const slots: Slots = {
 
   headerActions: [],
 
-  background: [KeepInStep],
+  background: [KeepInStep, SendPhotos],
 
   dashboardFigures: [OverdueFigure, ProfitFigure, ReviewsFigure],
 
   dashboardCards: [],
 
-  itemSections: [],
+  itemSections: [ItemPhoto],
 
   settingsSections: [ScaleLabelSetting],
 };

@@ -1,3 +1,5 @@
+import { decimalSigns, setLocalDecimalSign } from '@erp/core/rules/typed-text';
+import { getLocales } from 'expo-localization';
 import { addFormats } from '@/i18n';
 import { keepOfflineCopy } from '@/platform/offline-copy';
 import { onOtherTabWrite } from '@/platform/tabs';
@@ -18,6 +20,7 @@ export async function startUp() {
   onOtherTabWrite('sessions', () => void useSessions.persist.rehydrate());
   onOtherTabWrite('drawers', () => void useDrawers.persist.rehydrate());
   addFormats(currentFormat);
+  setLocalDecimalSign(decimalSigns.find((sign) => sign === getLocales()[0]?.decimalSeparator));
   watchConnection();
   await loadLanguage();
   keepOfflineCopy();

@@ -84,11 +84,11 @@ function itemReader(source: Source) {
     if (ownName) parents.set(handle, shared);
 
     const isVariant = options && !(isPlaceholder(options) && namesakes.get(ownName ?? '') === 1);
-    return {
-      ...shared,
-      ...(shared.name &&
-        isVariant && { name: row.text('name', MAX_NAME, `${shared.name} - ${options}`) }),
-      ...priceOf(row),
+    const own = {
+      name:
+        shared.name && isVariant
+          ? row.text('name', MAX_NAME, `${shared.name} - ${options}`)
+          : shared.name,
       sku: row.code('sku', 100),
       barcode: barcodeOf(row),
       cost: row.number('cost', COST_PLACES),
@@ -98,6 +98,7 @@ function itemReader(source: Source) {
         : row.number('reorderLevel', QUANTITY_PLACES),
       isRaw: row.flag('isRaw'),
     };
+    return Object.assign(priceOf(row), shared, own);
   };
 }
 

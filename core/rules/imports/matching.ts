@@ -29,7 +29,7 @@ function withOwnIds(rows: readonly Identity[], deriveId: DeriveId) {
         : `name ${row.name}`;
     const repeat = (repeats.get(origin) ?? 0) + 1;
     repeats.set(origin, repeat);
-    return { ...row, ownId: deriveId(`${origin} ${repeat}`) };
+    return { ownId: deriveId(`${origin} ${repeat}`), ...row };
   });
 }
 
@@ -84,7 +84,7 @@ export function matchRows(
   pair((row) => row.fileId, byId);
   pair((row) => row.fileId && row.ownId, byId);
   pair((row) => !row.code && byNameAndMark(row), byNameAndMark);
-  pair((row) => !row.code && byNameAndId({ ...row, id: row.ownId }), byNameAndId);
+  pair((row) => !row.code && byNameAndId({ name: row.name, id: row.ownId }), byNameAndId);
   pair((row) => !row.code && row.name, byName);
   pair(byName, (record) => !record.code && record.name);
 

@@ -93,15 +93,15 @@ export function planRows<Values>(
 
   const matches = matchRows(
     read.map(({ reader, values }) => ({
-      ...rules.identify(values),
       fileId: reader.code('fileId', 200) ?? rules.fileIdOf?.(reader),
+      ...rules.identify(values),
     })),
-    records.map((record) => ({ ...rules.identify(record), id: record.id })),
+    records.map((record) => ({ id: record.id, ...rules.identify(record) })),
     deriveId,
   );
-  const matched = read.flatMap((row, index) => {
+  const matched = read.flatMap(({ reader, values }, index) => {
     const match = matches[index];
-    return match ? { ...row, ...match } : [];
+    return match ? { reader, values, ...match } : [];
   });
   rules.check(matched);
 

@@ -16,15 +16,24 @@ export interface TableRow {
 /** Spreadsheets keep this many digits. Any beyond are the noise of a binary fraction. */
 export const SHEET_DIGITS = 15;
 
+const PLAIN_WORDS = /^[!-~]+( [!-~]+){0,50}$/;
+const PLAIN_NUMBER = /^-?(0|[1-9]\d{0,8})(\.\d{0,5}[1-9])?$/;
+
 /** On one line, with single spaces and nothing unseen. */
-export const tidy = (text: string) =>
-  withoutInvisibles(text)
+export function tidy(text: string) {
+  if (text === '' || PLAIN_WORDS.test(text)) return text;
+  return withoutInvisibles(text)
     .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
     .trim()
     .normalize();
+}
 
-export const textOf = (cell: Cell = '') =>
-  typeof cell === 'string' ? cell && tidy(cell) : dec(cell.stored).prec(SHEET_DIGITS).toFixed();
+export function textOf(cell: Cell = '') {
+  if (typeof cell === 'string') return tidy(cell);
+  return PLAIN_NUMBER.test(cell.stored)
+    ? cell.stored
+    : dec(cell.stored).prec(SHEET_DIGITS).toFixed();
+}
 
 /** A header or keyword as it is compared: its letters and digits, without the Arabic article. */
 export const wordKey = (text: string) =>

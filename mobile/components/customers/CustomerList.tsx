@@ -1,6 +1,7 @@
 import { customersApi } from '@erp/core/api/customers';
 import { ZERO } from '@erp/core/money';
 import { useLocalSearchParams } from 'expo-router';
+import { ImportButton } from '@/components/imports/ImportButton';
 import { ListScreen } from '@/components/layout';
 import { useFormat } from '@/hooks';
 import { useText } from '@/i18n';
@@ -20,6 +21,7 @@ export function CustomerList() {
       key={show}
       title={t('title')}
       endpoint={customersApi.list}
+      actions={<ImportButton kind="customers" />}
       filters={[
         { label: common('all') },
         { label: t('owing'), query: { owing: true }, empty: settled(t('nobodyOwes')) },

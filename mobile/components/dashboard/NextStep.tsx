@@ -7,6 +7,7 @@ import { Button, Card, Column, Inline, Progress, RoundIcon, Text } from '@/compo
 import { useCan } from '@/hooks';
 import { useText } from '@/i18n';
 import { dashboardText } from '@/i18n/dashboard';
+import { importsText } from '@/i18n/imports';
 
 const steps = {
   add_item: { number: 1, icon: 'tag-plus-outline', href: '/items/new', access: itemsApi.create },
@@ -37,6 +38,14 @@ export function NextStep({ step }: { step: NonNullable<Dashboard['nextStep']> })
       </Inline>
       <Progress label={position} value={number} of={steps.sell.number + 1} />
       <Button small label={t(`do.${step}`)} onPress={() => router.push(href)} />
+      {step === 'add_item' && (
+        <Button
+          small
+          kind="secondary"
+          label={importsText.t('fromFile')}
+          onPress={() => router.push('/import')}
+        />
+      )}
     </Card>
   );
 }

@@ -44,6 +44,19 @@ export const bodyOf = (fields: Field[], values: Values): Values =>
       .filter(([, value]) => value !== undefined),
   );
 
+/** A body with its commas as the schema read them here, since only the device knows what `1,250` is. */
+export function asRead<Typed>(typed: Typed, read: unknown): Typed {
+  if (typeof typed === 'string' && typeof read === 'string' && /[,،]/.test(typed))
+    return read as Typed;
+  if (typeof typed !== 'object' || typed === null) return typed;
+  const parts = Object.entries(typed).map(
+    ([key, part]) => [key, asRead<unknown>(part, (read as Values | undefined)?.[key])] as const,
+  );
+  return (
+    Array.isArray(typed) ? parts.map(([, part]) => part) : Object.fromEntries(parts)
+  ) as Typed;
+}
+
 /** The first fault at each path. */
 export function faultsOf(fields: Field[], values: Values, issues: z.core.$ZodIssue[] = []) {
   const faults: Record<string, string> = {};

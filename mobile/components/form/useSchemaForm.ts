@@ -9,7 +9,7 @@ import { dotted } from '@/i18n/format';
 import { ApiError } from '@/services/api';
 import { currentFormat } from '@/services/current-format';
 import { workingBranchId } from '@/services/branches';
-import { bodyOf, faultsOf, fieldNameOf, isBlank, isSame, withBlankRule } from './body';
+import { asRead, bodyOf, faultsOf, fieldNameOf, isBlank, isSame, withBlankRule } from './body';
 import type { Draft, Field, Form, FormOptions, Values } from './types';
 
 /** What a field holds before anything is entered, where that is not a blank. */
@@ -112,7 +112,11 @@ export function useSchemaForm<Schema extends z.ZodType>(
     try {
       setRefusal(undefined);
       saving.current = true;
-      await save({ parsed: result.data, body, before: before.plainBody });
+      await save({
+        parsed: result.data,
+        body: asRead(body, result.data),
+        before: before.plainBody,
+      });
       saved.current = typed;
       reset(getValues());
     } catch (error) {

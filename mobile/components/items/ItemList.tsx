@@ -1,5 +1,6 @@
 import { itemsApi } from '@erp/core/api/items';
 import type { StockedItem } from '@erp/core/schemas/items';
+import { ImportButton } from '@/components/imports/ImportButton';
 import { ListScreen } from '@/components/layout';
 import type { RowProps } from '@/components/ui';
 import { useBranches, useFormat } from '@/hooks';
@@ -33,6 +34,7 @@ export function ItemList() {
       title={t('title')}
       subtitle={selectedId ? nameOf(selectedId) : common('allBranches')}
       endpoint={itemsApi.list}
+      actions={<ImportButton kind="items" />}
       searchLabel={t('search')}
       filters={[
         { label: common('all') },

@@ -1,0 +1,43 @@
+import { defineText } from '.';
+
+export const exportsText = defineText('exports', {
+  en: {
+    title: 'Export',
+    list: 'List',
+    format: 'Format',
+    xlsx: 'Excel (XLSX)',
+    csv: 'CSV',
+    exportList: 'Export list',
+    'list.items': 'Items and stock',
+    'list.moves': 'Stock moves',
+    'list.customers': 'Customers and balances',
+    'list.sales': 'Sales',
+    'list.saleLines': 'Items sold',
+    'list.journals': 'Journal lines',
+    'list.employees': 'Employees',
+    business: 'The whole business',
+    businessHelp: 'One ZIP archive with every table as CSV, and all item photos.',
+    archive: 'Download archive',
+    'error.workbook_too_large':
+      'This is more than {{rows, quantity}} rows. Choose CSV, or fewer days.',
+  },
+  ar: {
+    title: 'التصدير',
+    list: 'القائمة',
+    format: 'الصيغة',
+    xlsx: 'إكسل (XLSX)',
+    csv: 'CSV',
+    exportList: 'تصدير القائمة',
+    'list.items': 'الأصناف والمخزون',
+    'list.moves': 'حركات المخزون',
+    'list.customers': 'العملاء وأرصدتهم',
+    'list.sales': 'المبيعات',
+    'list.saleLines': 'الأصناف المباعة',
+    'list.journals': 'سطور القيود',
+    'list.employees': 'الموظفون',
+    business: 'بيانات المنشأة كاملة',
+    businessHelp: 'أرشيف ZIP واحد يضم كل الجداول بصيغة CSV وكل صور الأصناف.',
+    archive: 'تنزيل الأرشيف',
+    'error.workbook_too_large': 'عدد الصفوف يتجاوز {{rows, quantity}}. اختر CSV أو فترة أقصر.',
+  },
+});
