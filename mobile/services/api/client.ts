@@ -2,7 +2,7 @@ import { authApi } from '@erp/core/api/auth';
 import { fillPath, type Endpoint, type ReplyOf, type RequestOf } from '@erp/core/api/endpoint';
 import type { Tokens } from '@erp/core/schemas/auth';
 import axios from 'axios';
-import { hasStatus, isUnreachable, toApiError } from './errors';
+import { ApiError, hasStatus, isUnreachable, toApiError } from './errors';
 
 export const CALL_TIMEOUT_MS = 15_000;
 
@@ -69,7 +69,10 @@ export function createApiClient(options: ClientOptions) {
       timeout: request.timeoutMs,
       responseType: request.responseType,
     });
-    return data;
+    if (endpoint.produces || request.responseType || typeof data === 'object') return data;
+    // A hotspot answers every call with its own page, which must not be stored as a reply.
+    options.onUnreachable?.();
+    throw new ApiError(0, { code: 'unreachable', message: 'The reply did not come from the API' });
   }
 
   async function renew(refused: Tokens): Promise<Tokens | null> {
