@@ -17,6 +17,8 @@ export default defineConfig({
     timezoneId: 'UTC',
     actionTimeout: 15_000,
     contextOptions: { reducedMotion: 'reduce' },
+    // Each new device would otherwise copy the whole build.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     launchOptions: launchOptions(),
   },

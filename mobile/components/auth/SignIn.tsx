@@ -1,4 +1,4 @@
-import { useFocusEffect } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { goHome } from '@/components/layout';
 import { ReturningSellers } from '@/components/pin';
@@ -12,12 +12,20 @@ import { EmailStep } from './EmailStep';
 import { LanguageSwitch } from './LanguageSwitch';
 import { ServerAddress } from './ServerAddress';
 
+const goToTill = () => router.dismissTo('/pos');
+
 export function SignIn() {
   const t = useText(authText);
   const common = useText(commonText);
   const [{ email, sent }, setProgress] = useState({ email: '', sent: false });
-  const signedIn = Boolean(useSessions(activeProfile));
-  useFocusEffect(useCallback(() => (signedIn ? goHome() : undefined), [signedIn]));
+  const profile = useSessions(activeProfile);
+  const [tillWasLocked] = useState(
+    () => !profile && Object.keys(useSessions.getState().profiles).length > 0,
+  );
+  const next =
+    profile &&
+    (tillWasLocked && profile.member?.permissions.includes('pos.sell') ? goToTill : goHome);
+  useFocusEffect(useCallback(() => next?.(), [next]));
 
   return sent ? (
     <AuthCard title={t('checkEmail')} text={t('codeSentTo', { email })}>
