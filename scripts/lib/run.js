@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { delimiter, join } from 'node:path';
+import { delimiter, join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 export const root = fileURLToPath(new URL('../..', import.meta.url));
@@ -7,7 +7,7 @@ export const root = fileURLToPath(new URL('../..', import.meta.url));
 /** How to spawn a command line with the project's tools at hand and Expo kept off the network. */
 export const shellOptions = ({ cwd = '.', env = {} } = {}) => ({
   shell: true,
-  cwd: join(root, cwd),
+  cwd: resolve(root, cwd),
   env: {
     ...process.env,
     PATH: [join(root, 'node_modules/.bin'), process.env.PATH].join(delimiter),
