@@ -1,6 +1,8 @@
+import { DeletionBanner } from '@/components/deletion/DeletionBanner';
 import { ItemPhoto } from '@/components/photos/ItemPhoto';
 import { SendPhotos } from '@/components/photos/SendPhotos';
 import { OverdueFigure, ProfitFigure } from '@/components/reports/DashboardFigures';
+import { SecuritySection } from '@/components/settings/SecuritySection';
 import { KeepInStep } from '@/components/sync/KeepInStep';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { ScaleLabelSetting } from '@/components/till/ScaleLabelSetting';
@@ -9,7 +11,7 @@ import type { Slots } from '@/contexts/slots';
 
 /** What the areas add to the frame. Each is mounted only while a member is signed in. */
 export const slots: Slots = {
-  banners: [SyncBanner],
+  banners: [SyncBanner, DeletionBanner],
 
   headerActions: [],
 
@@ -21,5 +23,5 @@ export const slots: Slots = {
 
   itemSections: [ItemPhoto],
 
-  settingsSections: [ScaleLabelSetting],
+  settingsSections: [ScaleLabelSetting, SecuritySection],
 };

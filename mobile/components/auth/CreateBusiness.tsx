@@ -1,12 +1,14 @@
 import { businessApi } from '@erp/core/api/business';
 import { getCalendars, getLocales } from 'expo-localization';
 import { Redirect } from 'expo-router';
+import { deleteAccount } from '@/components/deletion/delete-account';
 import { Fields, Submit, useApiForm } from '@/components/form';
 import { goBack, goHome } from '@/components/layout';
 import { Button } from '@/components/ui';
 import { useText } from '@/i18n';
 import { authText } from '@/i18n/auth';
 import { commonText } from '@/i18n/common';
+import { deletionText } from '@/i18n/deletion';
 import { refreshProfile, signOut } from '@/services/auth';
 import { activeProfile, useSessions } from '@/services/sessions';
 import { AuthCard } from './AuthCard';
@@ -52,6 +54,12 @@ export function CreateBusiness() {
             small
             label={t('signOut')}
             onPress={() => signOut(profile.user.id)}
+          />
+          <Button
+            kind="plain"
+            small
+            label={deletionText.t('account')}
+            onPress={() => deleteAccount(profile.user.id)}
           />
         </>
       )}

@@ -1,3 +1,4 @@
+import type { ActivityAction } from '@erp/core/schemas/activity';
 import { date, jsonb, text, uuid } from 'drizzle-orm/pg-core';
 import { businessTable, instant, keyOf } from '../columns';
 
@@ -17,7 +18,7 @@ export const activities = businessTable(
   'activities',
   {
     id: uuid().notNull(),
-    action: text().notNull(),
+    action: text().$type<ActivityAction>().notNull(),
     subjectId: uuid().notNull(),
     subject: text().notNull(),
     branchId: uuid(),

@@ -67,7 +67,7 @@ export const journalHead = (loan: LoanRow, id: string): JournalHead => ({
 const auditLoan = (
   ctx: Context,
   loan: LoanRow,
-  action: string,
+  action: 'policy_overridden' | 'written_off' | 'entry_reversed',
   amount?: string,
   reason?: string | null,
 ) =>

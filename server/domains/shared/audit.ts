@@ -1,10 +1,10 @@
+import type { ActivityAction } from '@erp/core/schemas/activity';
 import { activities } from '../../db/schema';
 import type { Context } from './context';
 import { newId } from './rows';
 
 interface Activity {
-  /** `thing.what_happened`, such as `item.price_changed`. */
-  action: `${string}.${string}`;
+  action: ActivityAction;
   subjectId: string;
   /** The subject's name or number, as it was then. */
   subject: string;
