@@ -1,5 +1,5 @@
 import { shiftDay } from '../calendar';
-import { dec, divide, greatest, ZERO, type DecimalLike } from '../money';
+import { dec, divide, greatest, least, sum, ZERO, type DecimalLike } from '../money';
 
 /** Why an item has an alert in a branch, or why it has none. */
 export const verdicts = [
@@ -62,4 +62,30 @@ export function coverOf(qty: DecimalLike, dailyDemand: string | null, today: str
     daysOfCover: days.toFixed(),
     runsOutOn: days.gt(FURTHEST_DATE_DAYS) ? null : shiftDay(today, Math.floor(days.toNumber())),
   };
+}
+
+const PROJECTED_DAYS = 14;
+
+interface Prospects {
+  qty: string;
+  dailyDemand: string | null;
+  orders: readonly { qty: string; placed: boolean; expectedDate: string | null }[];
+}
+
+/** The stock from today on, as demand takes it and orders arrive. Empty without a forecast. */
+export function projectStock({ qty, dailyDemand, orders }: Prospects, today: string) {
+  if (dailyDemand === null) return [];
+  const days = [{ date: today, qty }];
+  let left = dec(qty);
+  for (let day = 1; day <= PROJECTED_DAYS; day++) {
+    // An order is on the shelf by the day after the one on which it is expected.
+    const dayBefore = shiftDay(today, day - 1);
+    const arrived = orders.filter(
+      ({ placed, expectedDate }) => placed && expectedDate === dayBefore,
+    );
+    const stocked = sum([left, ...arrived.map((order) => order.qty)]);
+    left = greatest(stocked.minus(dailyDemand), least(stocked, ZERO));
+    days.push({ date: shiftDay(today, day), qty: left.toFixed() });
+  }
+  return days;
 }

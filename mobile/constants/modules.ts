@@ -1,8 +1,17 @@
 import type { Access } from '@erp/core/api/endpoint';
 import { exportsAnyList } from '@erp/core/api/exports';
 import { importsAnyKind } from '@erp/core/api/imports';
-import { seesProfit, seesReports, seesSales, seesStock } from '@erp/core/permissions';
+import {
+  seesProfit,
+  seesReports,
+  seesSales,
+  movesStock,
+  seesStock,
+  watchesStock,
+} from '@erp/core/permissions';
 import type { IconName } from '@/components/ui';
+import { alertsText } from '@/i18n/alerts';
+import { ordersText } from '@/i18n/orders';
 import { accountsText } from '@/i18n/accounts';
 import { customersText } from '@/i18n/customers';
 import { exceptionsText } from '@/i18n/exceptions';
@@ -93,6 +102,21 @@ export const modules: AppModule[] = [
     group: 'stock',
     access: seesStock,
     tabRank: 20,
+  },
+  {
+    href: '/alerts',
+    title: () => alertsText.t('title'),
+    icon: 'alert-outline',
+    group: 'stock',
+    access: watchesStock,
+    tabRank: 35,
+  },
+  {
+    href: '/orders',
+    title: () => ordersText.t('title'),
+    icon: 'truck-outline',
+    group: 'stock',
+    access: movesStock,
   },
   {
     href: '/reconciliations',

@@ -1,4 +1,9 @@
 import { DeletionBanner } from '@/components/deletion/DeletionBanner';
+import { LowStockFigure } from '@/components/alerts/LowStockFigure';
+import { InboxButton } from '@/components/inbox/InboxButton';
+import { InboxSettingsRow } from '@/components/inbox/InboxSettings';
+import { PhoneNotifier } from '@/components/inbox/PhoneNotifier';
+import { ItemOutlook } from '@/components/outlook/ItemOutlook';
 import { ItemPhoto } from '@/components/photos/ItemPhoto';
 import { SendPhotos } from '@/components/photos/SendPhotos';
 import { OverdueFigure, ProfitFigure } from '@/components/reports/DashboardFigures';
@@ -13,15 +18,15 @@ import type { Slots } from '@/contexts/slots';
 export const slots: Slots = {
   banners: [SyncBanner, DeletionBanner],
 
-  headerActions: [],
+  headerActions: [InboxButton],
 
-  background: [KeepInStep, SendPhotos],
+  background: [KeepInStep, SendPhotos, PhoneNotifier],
 
-  dashboardFigures: [OverdueFigure, ProfitFigure, ReviewsFigure],
+  dashboardFigures: [LowStockFigure, OverdueFigure, ProfitFigure, ReviewsFigure],
 
   dashboardCards: [],
 
-  itemSections: [ItemPhoto],
+  itemSections: [ItemOutlook, ItemPhoto],
 
-  settingsSections: [ScaleLabelSetting, SecuritySection],
+  settingsSections: [InboxSettingsRow, ScaleLabelSetting, SecuritySection],
 };

@@ -11,17 +11,21 @@ import { useSessions } from './sessions';
 import { useDrawers } from './shifts';
 
 /** Reads what the device has stored. It needs no network. */
-export async function startUp() {
+export async function loadStoredState() {
   await Promise.all([
     usePreferences.persist.rehydrate(),
     useSessions.persist.rehydrate(),
     useDrawers.persist.rehydrate(),
   ]);
+  addFormats(currentFormat);
+  await loadLanguage();
+}
+
+export async function startUp() {
+  await loadStoredState();
   onOtherTabWrite('sessions', () => void useSessions.persist.rehydrate());
   onOtherTabWrite('drawers', () => void useDrawers.persist.rehydrate());
-  addFormats(currentFormat);
   setLocalDecimalSign(decimalSigns.find((sign) => sign === getLocales()[0]?.decimalSeparator));
   watchConnection();
-  await loadLanguage();
   keepOfflineCopy();
 }

@@ -13,7 +13,14 @@ export function NewItem() {
   const t = useText(itemsText);
   const { barcode } = useLocalSearchParams<{ barcode?: string }>();
   const form = useApiForm(itemsApi.create, {
-    initial: { barcode, tracked: true, unit: t('defaultUnit'), reorderLevel: '0' },
+    initial: {
+      barcode,
+      tracked: true,
+      unit: t('defaultUnit'),
+      reorderLevel: '0',
+      leadTimeDays: 7,
+      packSize: '1',
+    },
     fields: useItemFields(),
     onSaved: ({ id }) => router.replace(`/items/${id}`),
   });

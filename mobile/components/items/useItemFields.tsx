@@ -3,9 +3,11 @@ import { foldForSearch } from '@erp/core/rules/typed-text';
 import type { Item, itemChanges } from '@erp/core/schemas/items';
 import type { z } from 'zod';
 import type { Draft, FieldList } from '@/components/form';
+import { useSupplierField } from '@/components/outlook/useSupplierField';
 import { useApiQuery, useBusiness, useCan } from '@/hooks';
 import { useText } from '@/i18n';
 import { itemsText } from '@/i18n/items';
+import { outlookText } from '@/i18n/outlook';
 
 type Entered = Omit<z.input<typeof itemChanges>, 'archived'>;
 
@@ -14,6 +16,8 @@ const MOST_SUGGESTIONS = 6;
 /** The fields of the item editor, for a new item or the one given. */
 export function useItemFields(item?: Item) {
   const t = useText(itemsText);
+  const outlook = useText(outlookText);
+  const supplierField = useSupplierField();
   const can = useCan();
   const { pricesIncludeTax } = useBusiness();
   const categories = useApiQuery(itemsApi.categories, { query: { limit: 500 } }).data?.items ?? [];
@@ -76,5 +80,27 @@ export function useItemFields(item?: Item) {
       whenBlank: null,
     },
     { name: 'isRaw', type: 'switch', label: t('isRaw'), hint: t('isRawHelp') },
+
+    values.tracked && { ...supplierField(values.supplier), section: outlook('ordering') },
+    values.tracked && {
+      name: 'leadTimeDays',
+      type: 'integer',
+      label: outlook('leadTimeDays'),
+      half: true,
+      optional: false,
+    },
+    values.tracked && {
+      name: 'packSize',
+      type: 'decimal',
+      label: outlook('packSize'),
+      half: true,
+      optional: false,
+    },
+    values.tracked && {
+      name: 'targetLevel',
+      type: 'decimal',
+      label: outlook('targetLevel'),
+      hint: outlook('targetHelp'),
+    },
   ];
 }

@@ -1,0 +1,1 @@
+export { AlertList as default } from '@/components/alerts/AlertList';

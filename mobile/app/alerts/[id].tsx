@@ -1,0 +1,4 @@
+import { AlertDetail } from '@/components/alerts/AlertDetail';
+import { withRouteId } from '@/components/layout';
+
+export default withRouteId(AlertDetail);

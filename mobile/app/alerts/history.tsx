@@ -1,0 +1,1 @@
+export { AlertHistory as default } from '@/components/alerts/AlertHistory';

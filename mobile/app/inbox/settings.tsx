@@ -1,0 +1,1 @@
+export { InboxSettings as default } from '@/components/inbox/InboxSettings';

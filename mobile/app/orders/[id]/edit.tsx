@@ -1,0 +1,4 @@
+import { EditOrder } from '@/components/orders/OrderEditor';
+import { withRouteId } from '@/components/layout';
+
+export default withRouteId(EditOrder);

@@ -1,0 +1,4 @@
+import { OrderDetail } from '@/components/orders/OrderDetail';
+import { withRouteId } from '@/components/layout';
+
+export default withRouteId(OrderDetail);

@@ -1,0 +1,4 @@
+import { ReceiveOrder } from '@/components/orders/ReceiveOrder';
+import { withRouteId } from '@/components/layout';
+
+export default withRouteId(ReceiveOrder);

@@ -1,0 +1,1 @@
+export { BulkLevels as default } from '@/components/outlook/BulkLevels';

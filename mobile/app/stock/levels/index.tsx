@@ -1,0 +1,1 @@
+export { LevelList as default } from '@/components/outlook/LevelList';
