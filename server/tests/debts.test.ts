@@ -117,6 +117,16 @@ describe('a debt', () => {
     });
   });
 
+  test('paid in cash counts in the drawer, until the payment is reversed', async () => {
+    const shift = await owner.post('/shifts', { branchId: shop.main, openingFloat: 50 });
+    const sale = await lend(10);
+    const inCash = await pay(sale, 30, { shiftId: shift.id });
+    await pay(sale, 20, { shiftId: shift.id, method: 'card' });
+    expect((await owner.get(`/shifts/${shift.id}`)).expected).toBe('80.00');
+    await reverse(inCash);
+    expect((await owner.get(`/shifts/${shift.id}`)).expected).toBe('50.00');
+  });
+
   test('keeps a payment or write-off that a return has since used', async () => {
     const [paid, forgiven] = [await lend(10), await lend(10)];
     const [small, large] = [await pay(paid, 5), await pay(paid, 25)];

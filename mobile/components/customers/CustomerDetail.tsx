@@ -22,7 +22,10 @@ function Debts({ statement }: { statement: Statement }) {
   const { mine, selectedId, nameOf } = useBranches();
   const asksBranch = mine.length > 1;
   const [oldest] = statement.debts;
-  const takenAt = (debt: OpenDebt) => ({ asksBranch, branchId: selectedId ?? debt.branchId });
+  const takenAt = ({ branchId }: OpenDebt) => ({
+    asksBranch,
+    branchId: selectedId ?? mine.find(({ id }) => id === branchId)?.id,
+  });
 
   async function actOn(debt: OpenDebt) {
     const { saleId: id, number, owed } = debt;

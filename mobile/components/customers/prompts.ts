@@ -5,7 +5,6 @@ import { paymentMethods, type OpenDebt } from '@erp/core/schemas/debts';
 import { promptForm } from '@/components/form';
 import { commonText } from '@/i18n/common';
 import { customersText, debtLabel } from '@/i18n/customers';
-import { workingBranchId } from '@/services/branches';
 import { shiftIdAt } from '@/services/shifts';
 
 const { t } = customersText;
@@ -43,7 +42,8 @@ export const askPayment = (
     savedText: t('paymentRecorded'),
     params: { id },
     initial: { amount: owed, method: 'cash', branchId },
-    toBody: (body) => ({ ...body, shiftId: shiftIdAt(body.branchId ?? workingBranchId() ?? '') }),
+    fixed: { branchId },
+    toBody: (body) => ({ ...body, shiftId: body.branchId && shiftIdAt(body.branchId) }),
     fields: [
       { name: 'amount', type: 'decimal', label: common('amount'), hint: t('owedHint', { owed }) },
       {

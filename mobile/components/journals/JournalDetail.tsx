@@ -43,11 +43,10 @@ function DraftActions({ id, lines }: Journal) {
   );
 }
 
-function PostedActions({ id, date, source, sourceId, reversalOf, reversedBy }: Journal) {
+function PostedActions({ id, date, memo, source, sourceId, reversalOf, reversedBy }: Journal) {
   const t = useText(journalsText);
   const common = useText(commonText);
   const today = useFormat().today();
-  const documentPath = documentPaths[source];
   const linkTo = (label: string, path: `/${string}` | null, recordId: string | null) =>
     !!path && !!recordId && { label, onPress: () => router.push(`${path}/${recordId}`) };
 
@@ -67,7 +66,8 @@ function PostedActions({ id, date, source, sourceId, reversalOf, reversedBy }: J
   return (
     <Actions
       actions={[
-        linkTo(t('openDocument'), documentPath, sourceId),
+        // A payroll run is opened by its month, which is its journal's memo.
+        linkTo(t('openDocument'), documentPaths[source], source === 'payroll' ? memo : sourceId),
         linkTo(t('openOriginal'), '/journals', reversalOf),
         linkTo(t('openReversal'), '/journals', reversedBy),
         source === 'manual' &&

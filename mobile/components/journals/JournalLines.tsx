@@ -40,18 +40,18 @@ export function JournalLines({ value: lines, onChange, errorAt, chart }: Journal
   const edit = (line: TypedLine, changes: Partial<TypedLine>) =>
     onChange(lines.map((other) => (other === line ? { ...line, ...changes } : other)));
 
-  async function pickAccount(line: TypedLine) {
+  async function pickAccount(line: TypedLine, title: string) {
     const options = chart
       .filter(({ account }) => !isControlAccount(account))
       .filter(({ depth, hasChildren }) => depth > 0 || !hasChildren)
       .map(({ account }) => accountOption(account));
-    const picked = await pickOption(words('account'), options, line.accountId);
+    const picked = await pickOption(title, options, line.accountId);
     if (picked) edit(line, { accountId: picked.value });
   }
 
-  async function pickCostCenter(line: TypedLine) {
+  async function pickCostCenter(line: TypedLine, title: string) {
     const picked = await pickRecord(costCentersApi.list, {
-      title: words('costCenter'),
+      title,
       row: ({ name }) => ({ title: name }),
     });
     if (picked) edit(line, { costCenterId: picked.id, _costCenterName: picked.name });
@@ -72,7 +72,7 @@ export function JournalLines({ value: lines, onChange, errorAt, chart }: Journal
                   placeholder={t('chooseAccount')}
                   value={labels.get(line.accountId)}
                   invalid={Boolean(faultAt('accountId'))}
-                  onPress={() => pickAccount(line)}
+                  onPress={() => pickAccount(line, numbered(words('account')))}
                 />
               </Column>
               <IconButton
@@ -106,13 +106,13 @@ export function JournalLines({ value: lines, onChange, errorAt, chart }: Journal
                 placeholder={t('noCostCenter')}
                 icon="tag-outline"
                 value={line._costCenterName}
-                onPress={() => pickCostCenter(line)}
+                onPress={() => pickCostCenter(line, numbered(words('costCenter')))}
                 onClear={() => edit(line, { costCenterId: null, _costCenterName: null })}
               />
             )}
             {!!fault && (
               <Text role="alert" tone="bad">
-                {fault}
+                {line.accountId ? fault : t('chooseAccount')}
               </Text>
             )}
             <Divider />

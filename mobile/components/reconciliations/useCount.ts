@@ -53,17 +53,15 @@ export function useCount(branchId: string) {
   /** Posts as many lines as one count holds. Any others stay, to be posted next. */
   async function post() {
     const sent = counted.slice(0, MAX_LINES);
-    const keep = (lines: TypedCount[]) =>
-      restart(Object.fromEntries(lines.map((line) => [line.item.id, line])));
     try {
       const lines = sent.flatMap((line) => readCount(line).ready ?? []);
       const body = { id: draft?.id ?? '', branchId, lines };
       const posted = await call(reconciliationsApi.create, { body });
-      keep(counted.slice(MAX_LINES));
+      restart((line) => isCounted(line) && !sent.includes(line));
       return { id: posted.id, left: counted.length - sent.length };
     } catch (error) {
       // An earlier try was posted after all. Under a new id, its lines are refused as overtaken.
-      if (hasCode(error, 'id_reused')) keep(counted);
+      if (hasCode(error, 'id_reused')) restart(isCounted);
       setRefusals(refusalsOf(error, sent));
       throw error;
     }
@@ -76,7 +74,7 @@ export function useCount(branchId: string) {
     change,
     addScanned,
     post,
-    discard: () => restart(),
+    discard: () => restart(() => false),
     /** Edits a line in place: it stays a count of the figure that was shown at the time. */
     correct: (itemId: string, changes: Partial<TypedCount>) =>
       changeLine(itemId, (line) => line && { ...line, ...changes }),

@@ -34,7 +34,7 @@ export function useCountDraft(branchId: string) {
     /** Undefined until it has been read back. */
     draft: useStore(store).draft,
     /** Returning nothing removes the line. */
-    changeLine(itemId: string, change: (line?: TypedCount) => TypedCount | undefined) {
+    changeLine: (itemId: string, change: (line?: TypedCount) => TypedCount | undefined) => {
       const { draft } = store.getState();
       if (!draft) return undefined;
       const { [itemId]: before, ...others } = draft.lines;
@@ -44,7 +44,12 @@ export function useCountDraft(branchId: string) {
       });
       return line;
     },
-    /** Starts afresh, with the lines given or with none. */
-    restart: (lines = {}) => store.setState({ draft: { ...emptyDraft(), lines } }),
+    /** Starts a new count, with whichever lines are to be kept. */
+    restart: (keeps: (line: TypedCount) => boolean) => {
+      const kept = Object.entries(store.getState().draft?.lines ?? {}).filter(([, line]) =>
+        keeps(line),
+      );
+      store.setState({ draft: { id: newId(), lines: Object.fromEntries(kept) } });
+    },
   };
 }
