@@ -18,6 +18,9 @@ import {
 export const countReasons = ['damage', 'shortage', 'other'] as const;
 export type CountReason = (typeof countReasons)[number];
 
+/** The reason on a move that gives back what a count took for a loss. */
+export const EXPLAINED_BY_SALE = 'queued_sale';
+
 export const newCountLine = z
   .strictObject({
     itemId: id,

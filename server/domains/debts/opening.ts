@@ -10,7 +10,6 @@ import type { Context } from '../shared/context';
 import { newId } from '../shared/rows';
 
 export interface OpeningDebt {
-  id?: string;
   customerId: string;
   /** Above zero, in the currency's decimals. */
   amount: Decimal;
@@ -25,7 +24,8 @@ export interface OpeningDebt {
 export function recordOpeningDebts(ctx: Context, branchId: string, debts: readonly OpeningDebt[]) {
   requireOpenBranch(ctx, branchId);
   const nothing = money(ctx, ZERO);
-  const rows = debts.map(({ id = newId(), customerId, amount, dueDate }) => ({
+  const identified = debts.map((debt) => ({ ...debt, id: newId() }));
+  const rows = identified.map(({ id, customerId, amount, dueDate }) => ({
     id,
     branchId,
     reference: saleReference(id),

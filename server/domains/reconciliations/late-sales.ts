@@ -1,5 +1,6 @@
 import { dec, least, sum, ZERO, type Decimal } from '@erp/core/money';
 import { explainedLossPostings, unexplainedLoss } from '@erp/core/rules/counts';
+import { EXPLAINED_BY_SALE } from '@erp/core/schemas/reconciliations';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { prepared } from '../../db/connection';
 import { countLines, reconciliations } from '../../db/schema';
@@ -9,9 +10,6 @@ import type { Context } from '../shared/context';
 import { findRow, groupBy, newId, only, own, total } from '../shared/rows';
 import type { HeldStock } from '../stock/hold';
 import type { Move } from '../stock/move';
-
-/** The reason on a move that gives back what a count took for a loss. */
-export const EXPLAINED_BY_SALE = 'queued_sale';
 
 // Only the first count after a sale can have missed its goods.
 const firstCountsAfter = prepared((db) =>

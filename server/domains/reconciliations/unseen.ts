@@ -1,12 +1,12 @@
 import { greatest, least, sum, ZERO, type Decimal } from '@erp/core/money';
 import { unexplainedLoss } from '@erp/core/rules/counts';
+import { EXPLAINED_BY_SALE } from '@erp/core/schemas/reconciliations';
 import { sql } from 'drizzle-orm';
 import { refused } from '../../failure';
 import { someNames } from '../notifications/notify';
 import type { Context } from '../shared/context';
 import { groupBy } from '../shared/rows';
 import { qtyIn, type HeldStock } from '../stock/hold';
-import { EXPLAINED_BY_SALE } from './late-sales';
 
 interface Line {
   itemId: string;
