@@ -3,6 +3,7 @@ import {
   notification,
   notificationPreferences,
   notificationQuery,
+  offeredPreferences,
   unreadCount,
 } from '../schemas/notifications';
 import { endpoint } from './endpoint';
@@ -30,7 +31,7 @@ export const notificationsApi = {
     path: '/notifications/preferences',
     summary: 'How the caller wants to be told',
     access: 'member',
-    reply: notificationPreferences,
+    reply: offeredPreferences,
     topics: ['notifications'],
   }),
   changePreferences: endpoint({

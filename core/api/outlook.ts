@@ -25,7 +25,7 @@ export const outlookApi = {
   }),
   standing: endpoint({
     method: 'GET',
-    path: '/stock/standing',
+    path: '/items/:id/standing',
     summary: 'Why an item has an alert in a branch or has none, and the remedies',
     access: watchesStock,
     query: standingQuery,

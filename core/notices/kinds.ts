@@ -1,6 +1,6 @@
 import { namePeriod } from '../rules/review-periods';
 import * as areas from './areas';
-import { fillIn } from './wording';
+import { fillIn, inDirectionOf } from './wording';
 import type { Language, NoticeFormats, NoticeText, NoticeTexts, NoticeValues } from './wording';
 
 type Areas = typeof areas;
@@ -21,5 +21,6 @@ export function wordNotice(
   const period =
     values.period && namePeriod(String(values.period), language, formats?.month ?? String);
   const shown = period ? { ...values, period } : values;
-  return { title: fillIn(title, shown, formats), body: fillIn(body, shown, formats) };
+  const fill = (text: string) => fillIn(inDirectionOf(language, text), shown, formats);
+  return { title: fill(title), body: body && fill(body) };
 }

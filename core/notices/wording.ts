@@ -22,3 +22,7 @@ export const fillIn = (text: string, values: NoticeValues, formats?: NoticeForma
     const value = String(values[name] ?? '');
     return value && format && formats ? formats[format](value) : value;
   });
+
+/** Keeps an Arabic sentence right to left, and each value in one piece, whatever their scripts. */
+export const inDirectionOf = (language: Language, text: string) =>
+  language === 'ar' ? `\u200f${text.replace(/{{.*?}}/g, '\u2068$&\u2069')}` : text;

@@ -38,3 +38,8 @@ export const notificationPreferences = z.strictObject({
   language: z.enum(languages),
 });
 export type NotificationPreferences = z.output<typeof notificationPreferences>;
+
+export const offeredPreferences = notificationPreferences.extend({
+  /** False where the server has no mail server to send through. */
+  sendsMail: z.boolean(),
+});

@@ -4,6 +4,12 @@ import { verdicts } from '../rules/low-stock';
 import { day, decimal, id, problem, quantityOrZero, searchQuery, text } from './common';
 import { itemChanges } from './items';
 
+/** An item in a branch. */
+export interface Place {
+  itemId: string;
+  branchId: string;
+}
+
 export const outlook = z.object({
   itemId: id,
   branchId: id,
@@ -94,8 +100,7 @@ export type AcceptedSuggestions = z.output<typeof acceptedSuggestions>;
 
 export const changedCount = z.object({ count: z.int() });
 
-export const standingQuery = z.strictObject({ itemId: id, branchId: id });
-export type StandingQuery = z.output<typeof standingQuery>;
+export const standingQuery = z.strictObject({ branchId: id });
 
 /** All that explains an item's stock in a branch, with the ways to fill it up. */
 export const standing = outlook.extend({

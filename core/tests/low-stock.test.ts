@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { dec } from '../money';
 import { noticeTexts, wordNotice } from '../notices/kinds';
 import { forecast } from '../rules/forecast';
-import { coverOf } from '../rules/low-stock';
+import { coverOf, projectStock } from '../rules/low-stock';
 import { bestTransfer, orderQty, spareQty, targetOf } from '../rules/restocking';
 import { demandWhileStocked, stockDays } from '../rules/stock-days';
 
@@ -56,6 +56,16 @@ describe('days of demand', () => {
 
   test('a shop that sells without booking its deliveries still has its quiet days', () => {
     expect(demand([none, sold(2), none, none, sold(1)], -3)).toEqual([2, 0, 0, 1]);
+  });
+
+  test('the projection stops at zero, and rises with placed orders only', () => {
+    const order = { qty: '20', expectedDate: '2030-01-04' };
+    const orders = [
+      { ...order, placed: true },
+      { ...order, placed: false },
+    ];
+    const days = projectStock({ qty: '5', dailyDemand: '4', orders }, '2030-01-01');
+    expect(days.slice(0, 6).map(({ qty }) => qty)).toEqual(['5', '1', '0', '0', '16', '12']);
   });
 
   test('cover is stock over demand', () => {

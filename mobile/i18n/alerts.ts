@@ -78,7 +78,8 @@ export const alertsText = defineText('alerts', {
     besidesOrdered: 'Allows for the {{onOrder, quantity}} on order.',
     order: 'Order {{qty, quantity}}',
     onDraft: '{{qty, quantity}} on a draft, not ordered yet',
-    onOrder: '{{qty, quantity}} expected on {{expectedDate, day}}',
+    onOrder: '{{qty, quantity}} expected on {{expectedDate, day}}.',
+    runsOutFirst: 'Stock will likely run out before that.',
 
     request: 'Transfer request',
     asksFor: '{{to}} asks {{from}} for {{qty, quantity}}',
@@ -99,7 +100,7 @@ export const alertsText = defineText('alerts', {
     history: 'Alert history',
     byItem: 'By item',
     everyAlert: 'Every alert',
-    lastDays: 'Last {{days}} days',
+    lastDays: '{{days}} days',
     alertCount: { one: '1 alert', other: '{{count}} alerts' },
     daysOut: 'days out',
     daysToResolve: 'Days to resolve: {{daysToResolve, quantity}}',
@@ -194,7 +195,8 @@ export const alertsText = defineText('alerts', {
     besidesOrdered: 'بعد احتساب {{onOrder, quantity}} قيد الطلب.',
     order: 'شراء {{qty, quantity}}',
     onDraft: '{{qty, quantity}} في مسودة لم تُطلب بعد',
-    onOrder: 'يُتوقع وصول {{qty, quantity}} في {{expectedDate, day}}',
+    onOrder: 'يُتوقع وصول {{qty, quantity}} في {{expectedDate, day}}.',
+    runsOutFirst: 'يُرجَّح أن ينفد المخزون قبل ذلك.',
 
     request: 'طلب تحويل',
     asksFor: 'يطلب {{to}} كمية {{qty, quantity}} من {{from}}',

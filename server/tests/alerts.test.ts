@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { alertJobs } from '../jobs/alerts';
 import { accepted, openShop, times, useServer } from './support';
+import { fileOf } from './support/files';
 
 const server = useServer();
 let shop, owner, main, harbour;
@@ -17,8 +18,7 @@ const statesOf = async (item) =>
 const kindsOf = async (client) => (await client.all('/notifications')).map(({ kind }) => kind);
 const setLevel = (item, fields, branchId = main) =>
   owner.put('/stock/policy', { itemId: item.id, branchId, ...fields });
-const standingOf = (item, branchId = main) =>
-  owner.get('/stock/standing', { itemId: item.id, branchId });
+const standingOf = (item, branchId = main) => owner.get(`/items/${item.id}/standing`, { branchId });
 const inDays = (days) => shiftDay(server.clock.now().toISOString().slice(0, 10), days);
 
 async function runJobs(...names) {
@@ -238,10 +238,8 @@ describe('telling people', () => {
       [() => 5, 600],
     ]) {
       const rows = Array.from({ length: 600 }, (_, n) => `Item ${n},S${n},1,3,${level(n)}`);
-      const form = new FormData();
       const text = ['Name,SKU,Price,Quantity,Reorder level', ...rows].join('\n');
-      form.append('file', new Blob([text]), 'items.csv');
-      await owner.post(`/items/import?branchId=${main}`, form);
+      await owner.post(`/items/import?branchId=${main}`, fileOf(text));
       expect((await owner.get('/dashboard')).lowStock.count).toBe(count);
     }
     const title = '300 items are low at Main';
@@ -442,6 +440,23 @@ describe('the outlook', () => {
     server.clock.advance({ days: 20 });
     expect(await standingOf(item)).toMatchObject({ historyDays: 7, dailyDemand: '4' });
     expect(await standingOf(item, harbour)).toMatchObject({ dailyDemand: '0', daysOfCover: null });
+  });
+
+  test("production's use of a raw material is demand, and raises its alert", async () => {
+    const flour = await shop.addItem({ qty: 30, reorderLevel: 9, isRaw: true });
+    const bread = await shop.addItem();
+    await owner.put(`/items/${bread.id}/bom`, { lines: [{ rawItemId: flour.id, qtyPer: '0.5' }] });
+    for (let day = 0; day < 7; day++) {
+      const { id } = await owner.post('/workorders', {
+        branchId: main,
+        finishedItemId: bread.id,
+        qty: 6,
+      });
+      for (const act of ['release', 'complete']) await owner.post(`/workorders/${id}/${act}`);
+      server.clock.advance({ days: 1 });
+    }
+    expect((await outlookOf(flour)).dailyDemand).toBe('3');
+    expect(await statesOf(flour)).toEqual(['open low']);
   });
 
   test('running out soon raises no alert; accepted suggestions do, sorted by the sales at risk', async () => {

@@ -55,7 +55,7 @@ function Responses({ alert: { id, status } }: { alert: Alert }) {
 function AlertBody({ alert }: { alert: AlertWithEvents }) {
   const t = useText(alertsText);
   const { itemId, branchId, resolvedAt } = alert;
-  const query = useApiQuery(outlookApi.standing, { query: { itemId, branchId } });
+  const query = useApiQuery(outlookApi.standing, { params: { id: itemId }, query: { branchId } });
   return (
     <Loaded query={query}>
       {(standing) => (

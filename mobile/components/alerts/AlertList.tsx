@@ -9,6 +9,7 @@ import { BranchSwitch, ListScreen } from '@/components/layout';
 import { BULK_TIMEOUT_MS } from '@/components/outlook/bulk';
 import { StandingScreen } from '@/components/outlook/StandingScreen';
 import { useOutlookRow } from '@/components/outlook/useOutlookRow';
+import { coverInWords } from '@/components/outlook/wording';
 import { Button, IconButton, Inline, Progress, Segments, Text, toast } from '@/components/ui';
 import { useApiQuery, useBranches, useCan } from '@/hooks';
 import { useText } from '@/i18n';
@@ -16,7 +17,6 @@ import { alertsText } from '@/i18n/alerts';
 import { dotted } from '@/i18n/format';
 import { outlookText } from '@/i18n/outlook';
 import { write } from '@/services/api';
-import { coverInWords } from '../outlook/wording';
 import { AlertDetail } from './AlertDetail';
 import { RequestsToAnswer } from './Requests';
 import { alertPill, progressInWords } from './wording';
@@ -28,7 +28,9 @@ function Gauge({ alert }: { alert: AlertAtRisk }) {
   const left = t('ofLevel', alert);
   return (
     <>
-      <Progress label={left} value={alert.qty} of={alert.reorderLevel ?? 0} tone="warning" />
+      {alert.severity === 'low' && (
+        <Progress label={left} value={alert.qty} of={alert.reorderLevel ?? 0} tone="warning" />
+      )}
       <Inline spread wrap>
         <Text variant="caption" tone="muted" numeric>
           {left}

@@ -78,19 +78,25 @@ function fromSupplier(standing: Standing): Remedy | undefined {
   };
 }
 
-const underWay = (order: Standing['orders'][number]): Remedy => ({
-  icon: order.placed ? 'truck-outline' : 'clipboard-text-outline',
-  title: ordersText.t('numbered', order),
-  subtitle: t(order.placed ? 'onOrder' : 'onDraft', order),
-  href: `/orders/${order.id}`,
-});
+const underWay = ({ orders, runsOutOn, qty }: Standing) =>
+  orders.map((order): Remedy => {
+    const { placed, expectedDate } = order;
+    const tooLate = dec(qty).gt(0) && !!runsOutOn && !!expectedDate && runsOutOn < expectedDate;
+    return {
+      icon: placed ? 'truck-outline' : 'clipboard-text-outline',
+      iconTone: tooLate ? 'warning' : undefined,
+      title: ordersText.t('numbered', order),
+      subtitle: sentences(t(placed ? 'onOrder' : 'onDraft', order), tooLate && t('runsOutFirst')),
+      href: `/orders/${order.id}`,
+    };
+  });
 
 /** What is already on its way, and then the ways to get more, the quickest first. */
 export function Remedies({ standing }: { standing: Standing }) {
   const title = useText(alertsText)('remedies');
   const branches = useBranches();
   const remedies = [
-    ...standing.orders.map(underWay),
+    ...underWay(standing),
     fromBranch(standing, branches),
     fromSupplier(standing),
   ].filter((remedy) => remedy !== undefined);

@@ -1,5 +1,5 @@
+import type { ReplyOf } from '@erp/core/api/endpoint';
 import { notificationsApi } from '@erp/core/api/notifications';
-import type { NotificationPreferences } from '@erp/core/schemas/notifications';
 import { FormScreen, useApiForm } from '@/components/form';
 import { LoadedScreen } from '@/components/layout';
 import { Row, Rows } from '@/components/ui';
@@ -17,7 +17,7 @@ const hour = {
   })),
 } as const;
 
-function Preferences({ saved }: { saved: NotificationPreferences }) {
+function Preferences({ saved }: { saved: ReplyOf<typeof notificationsApi.preferences> }) {
   const t = useText(inboxText);
   const language = useLanguage();
   const { mine } = useBranches();
@@ -50,7 +50,7 @@ function Preferences({ saved }: { saved: NotificationPreferences }) {
         name: '_digest',
         type: 'switch',
         label: t('digest'),
-        hint: t('digestHelp'),
+        hint: t(saved.sendsMail ? 'digestHelp' : 'noMail'),
         section: t('emailSection'),
       },
       !!_digest && { ...hour, name: '_digestHour', label: t('digestHour') },

@@ -88,9 +88,8 @@ export function BulkLevels() {
         name: 'leadTimeDays',
         type: 'integer',
         label: t('leadTimeDays'),
-        half: true,
       },
-      managesItems && { name: 'packSize', type: 'decimal', label: t('packSize'), half: true },
+      managesItems && { name: 'packSize', type: 'decimal', label: t('packSize') },
     ],
     check: ({ _scope, _mode }) => ({
       _mode: !modesFor(_scope)[_mode as Mode] && t('error.branch_needed'),

@@ -1,12 +1,12 @@
 import { dec, round } from '@erp/core/money';
-import type { Outlook, Standing, StandingQuery } from '@erp/core/schemas/outlook';
+import type { Outlook, Place, Standing } from '@erp/core/schemas/outlook';
 import { outlookText } from '@/i18n/outlook';
 import { currentFormat } from '@/services/current-format';
 
 const { t } = outlookText;
 
-export const standingPath = ({ itemId, branchId }: StandingQuery) =>
-  `/stock/standing?itemId=${itemId}&branchId=${branchId}` as const;
+export const standingPath = ({ itemId, branchId }: Place) =>
+  `/items/${itemId}/outlook?branchId=${branchId}` as const;
 
 /** A forecast is rough, so it shows no more digits than it deserves. */
 export const roughly = (value: string) =>

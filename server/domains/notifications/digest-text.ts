@@ -1,5 +1,5 @@
 import { wordNotice } from '@erp/core/notices/kinds';
-import { fillIn, type Language } from '@erp/core/notices/wording';
+import { fillIn, inDirectionOf, type Language } from '@erp/core/notices/wording';
 import { movesStock } from '@erp/core/permissions';
 import { desc, gt, notInArray } from 'drizzle-orm';
 import type { Mail } from '../../adapters/mail';
@@ -50,7 +50,12 @@ async function newAlerts(ctx: Context, { language, mutedBranchIds, sentAt }: Rea
     .orderBy(desc(alerts.severity), alerts.branchId, items.searchText)
     .limit(MAX_LINES + 1);
   return found.map(({ severity, name, qty, reorderLevel: level, branchId }) =>
-    fillIn(texts[language][severity], { name, qty, level, branch: findBranch(ctx, branchId).name }),
+    fillIn(inDirectionOf(language, texts[language][severity]), {
+      name,
+      qty,
+      level,
+      branch: findBranch(ctx, branchId).name,
+    }),
   );
 }
 

@@ -1,18 +1,19 @@
 import { shiftDay, startOfDayIn } from '@erp/core/calendar';
 import { HISTORY_DAYS } from '@erp/core/rules/forecast';
 import { stockDays, type DayMoves } from '@erp/core/rules/stock-days';
+import type { Place } from '@erp/core/schemas/outlook';
 import { gte, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { LRUCache } from 'lru-cache';
 import { stockLevels, stockMoves } from '../../db/schema';
 import type { BusinessContext } from '../shared/context';
 import { anyOf, groupBy, only, own, total } from '../shared/rows';
-import { keyOfPlace, type Place } from './positions';
+import { keyOfPlace } from './positions';
 
 const PRESENT = -1;
 
 /** The days of a history, of which today is the last. */
-export const historyDates = (today: string) =>
+const historyDates = (today: string) =>
   Array.from({ length: HISTORY_DAYS + 1 }, (_, index) => shiftDay(today, index - HISTORY_DAYS));
 
 const dayStarts = new LRUCache<string, string[], BusinessContext>({

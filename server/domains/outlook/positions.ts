@@ -1,15 +1,10 @@
 import { coverOf, LOOK_AHEAD_DAYS } from '@erp/core/rules/low-stock';
+import type { Place } from '@erp/core/schemas/outlook';
 import { and, eq, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { forecasts, items, stockLevels } from '../../db/schema';
 import type { BusinessContext } from '../shared/context';
 import { own } from '../shared/rows';
-
-/** An item in a branch. */
-export interface Place {
-  itemId: string;
-  branchId: string;
-}
 
 export const keyOfPlace = ({ itemId, branchId }: Place) => itemId + branchId;
 

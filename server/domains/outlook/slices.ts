@@ -1,7 +1,8 @@
 import type { SQL } from 'drizzle-orm';
 import { items } from '../../db/schema';
-import type { Premises, Step } from '../shared/context';
-import { listPage } from '../shared/paging';
+import type { BusinessContext, Premises, Step } from '../shared/context';
+import { pagesOf, type ReadPage } from '../shared/in-steps';
+import { listPage, mapPage } from '../shared/paging';
 import { own } from '../shared/rows';
 import { isStocked } from './positions';
 
@@ -12,18 +13,14 @@ export const itemsAStep = ({ branches }: Premises, work: keyof typeof LEVELS_A_S
   Math.ceil(LEVELS_A_STEP[work] / branches.length);
 
 /** The ids of the items that keep stock, in name order, a step's worth at a time. */
-export async function* itemSlices(step: Step, limit: number, among?: SQL) {
+export function itemSlices(step: Step, limit: number, among?: SQL) {
   const by = { searchText: items.searchText, id: items.id };
-  let cursor: string | undefined;
-  do {
-    const page = await step((ctx) =>
-      listPage(
-        ctx.db.select(by).from(items),
-        { where: own(ctx, items, isStocked, among), by },
-        { limit, cursor },
-      ),
+  const read: ReadPage<string, BusinessContext> = async (ctx, page) => {
+    const where = own(ctx, items, isStocked, among);
+    return mapPage(
+      await listPage(ctx.db.select(by).from(items), { where, by }, page),
+      ({ id }) => id,
     );
-    yield page.items.map(({ id }) => id);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
+  };
+  return pagesOf({ step }, read, limit);
 }

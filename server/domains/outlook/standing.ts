@@ -1,7 +1,9 @@
+import { shiftDay } from '@erp/core/calendar';
 import { sum } from '@erp/core/money';
 import { judgeStock, levelInForce } from '@erp/core/rules/low-stock';
 import { bestTransfer, orderQty, targetOf } from '@erp/core/rules/restocking';
-import type { Standing } from '@erp/core/schemas/outlook';
+import type { StockDay } from '@erp/core/rules/stock-days';
+import type { Place, Standing } from '@erp/core/schemas/outlook';
 import { eq } from 'drizzle-orm';
 import { alerts, items, stockLevels, transferRequests } from '../../db/schema';
 import { isUnresolved } from '../alerts/events';
@@ -11,10 +13,23 @@ import type { Context } from '../shared/context';
 import { findRow, own } from '../shared/rows';
 import { emptyLevel } from '../stock/hold';
 import { forecastFrom } from './forecasts';
-import { historyDates, loadHistories } from './history';
-import { withCover, type Place } from './positions';
+import { loadHistories } from './history';
+import { withCover } from './positions';
 
 const CHART_DAYS = 28;
+
+/** The last weeks' closing stock, from the day before the branch first had any. */
+function chartDays(today: string, days: readonly StockDay[]) {
+  const first = days.findIndex(({ opening, closing, used }) =>
+    [opening, closing, used].some((qty) => !qty.eq(0)),
+  );
+  return days
+    .slice(Math.max(first - 1, days.length - CHART_DAYS))
+    .map(({ closing }, index, { length }) => ({
+      date: shiftDay(today, index + 1 - length),
+      qty: closing.toFixed(),
+    }));
+}
 
 /** Reads an item in every branch, and returns the function that gives its position in one. */
 export async function loadPositions(ctx: Context, itemId: string) {
@@ -70,15 +85,13 @@ export async function getStanding(ctx: Context, place: Place): Promise<Standing>
     here,
     others.map(({ id }) => positionIn(id)),
   );
-  const dates = historyDates(ctx.today).slice(-CHART_DAYS);
-  const closings = here.days.slice(-CHART_DAYS).map(({ closing }) => closing.toFixed());
 
   return {
     ...withCover(ctx.today, here),
     ...(await unresolvedAlert(ctx, place)),
     suggestedReorderLevel: here.suggestedLevel,
     targetLevel: targetOf(here).toFixed(),
-    days: dates.map((date, index) => ({ date, qty: closings[index] ?? '0' })),
+    days: chartDays(ctx.today, here.days),
     orderQty: orderQty(here).toFixed(),
     orders,
     transfer: offer && {

@@ -6,6 +6,7 @@ import { credit, debit, type Posting } from '@erp/core/rules/postings';
 import type { MoveType } from '@erp/core/schemas/stock';
 import { sql } from 'drizzle-orm';
 import { items, stockLevels, stockMoves } from '../../db/schema';
+import { announceAlerts } from '../alerts/events';
 import { flagLevel, recordCrossings } from '../alerts/rule';
 import type { Context } from '../shared/context';
 import { newId, own } from '../shared/rows';
@@ -113,6 +114,10 @@ function saveLevels(ctx: Context, levels: HeldLevel[]) {
   ctx.announce(
     { topic: 'stock', levels: levels.length <= MAX_LEVELS_IN_EVENT ? changes : undefined },
     { anyOf: seesStock },
+  );
+  announceAlerts(
+    ctx,
+    levels.filter((level) => level.lowAlerted).map((level) => level.branchId),
   );
 }
 

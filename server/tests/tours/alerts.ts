@@ -17,7 +17,7 @@ export async function tour(shop) {
   await owner.get('/alerts/at-risk');
   await owner.get('/alerts/history');
   await owner.get(milk.alert);
-  await owner.get('/stock/standing', milk.place);
+  await owner.get(`/items/${milk.item.id}/standing`, { branchId: main });
   await keeper.post(`${milk.alert}/acknowledge`);
   await keeper.post(`${milk.alert}/snooze`, { until: '2999-01-01' });
   await owner.post(`${milk.alert}/transfer`, offer);
