@@ -56,9 +56,12 @@ export function FactList({ query }: { query: Read<FactSheet> }) {
           {facts.map((fact) => (
             <FactLine key={fact.measure} fact={fact} />
           ))}
-          <Text variant={facts.length > 0 ? 'caption' : 'body'} tone="muted">
-            {t(facts.length > 0 ? 'legend' : 'noFacts')}
-          </Text>
+          {facts.length === 0 && <Text tone="muted">{t('noFacts')}</Text>}
+          {facts.some(({ median, previous }) => median ?? previous) && (
+            <Text variant="caption" tone="muted">
+              {t('legend')}
+            </Text>
+          )}
         </Card>
       )}
     </Loaded>

@@ -2,6 +2,7 @@ import { performanceApi } from '@erp/core/api/performance';
 import { reviewCyclesApi } from '@erp/core/api/review-cycles';
 import { awardsApi } from '@erp/core/api/review-outcomes';
 import { reviewsApi } from '@erp/core/api/reviews';
+import type { ReviewCycle } from '@erp/core/schemas/review-cycles';
 import { router } from 'expo-router';
 import { DetailScreen, PagedRows } from '@/components/layout';
 import { Goals } from '@/components/performance/Goals';
@@ -17,13 +18,8 @@ import { CycleCard } from './cycles/CycleCard';
 import { ToDo } from './ToDo';
 import { useReviewRow } from './useReviewRow';
 
-function RunningCycles() {
-  const { data = [] } = usePagedQuery(reviewCyclesApi.list, { query: { open: true } });
-  const unfinished = data.filter(
-    ({ counts }) => counts.draft + counts.submitted + counts.shared > 0,
-  );
-  return unfinished.map((cycle) => <CycleCard key={cycle.id} cycle={cycle} />);
-}
+const isUnfinished = ({ counts }: ReviewCycle) =>
+  counts.draft + counts.submitted + counts.shared > 0;
 
 function Places({ reviews }: { reviews: boolean }) {
   const t = useText(reviewsText);
@@ -109,8 +105,13 @@ export function ReviewsHome() {
   const t = useText(reviewsText);
   const cycles = useText(cyclesText);
   const isHr = useCan()('hr.review');
+  const place = useApiQuery(performanceApi.place);
+  const toDo = useTasks();
+  const open = usePagedQuery(reviewCyclesApi.list, { query: { open: true } }, { enabled: isHr });
+  // Parts that came one by one would move the rows under a thumb.
+  const data = toDo.loading || open.isLoading ? undefined : place.data;
   return (
-    <DetailScreen title={t('title')} query={useApiQuery(performanceApi.place)}>
+    <DetailScreen title={t('title')} query={{ ...place, data }}>
       {({ employeeId, hasTeam }) => (
         <>
           <Actions
@@ -124,8 +125,10 @@ export function ReviewsHome() {
               isHr && { label: cycles('open'), onPress: () => router.push('/reviews/cycles/new') },
             ]}
           />
-          {isHr && <RunningCycles />}
-          <ToDo />
+          {open.data?.filter(isUnfinished).map((cycle) => (
+            <CycleCard key={cycle.id} cycle={cycle} />
+          ))}
+          <ToDo {...toDo} />
           <Places reviews={isHr || hasTeam} />
           {!!employeeId && <Mine employeeId={employeeId} />}
           {!employeeId && !hasTeam && !isHr && (

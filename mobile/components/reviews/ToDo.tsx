@@ -2,7 +2,7 @@ import { awardsApi } from '@erp/core/api/review-outcomes';
 import { feedbackApi, reviewsApi } from '@erp/core/api/reviews';
 import type { ReviewSummary } from '@erp/core/schemas/reviews';
 import { Button, Figure, Row, Rows, Section, type RowProps } from '@/components/ui';
-import { useApiQuery, useCan, useFormat, usePagedQuery } from '@/hooks';
+import { useCan, useFormat, usePagedQuery } from '@/hooks';
 import { useText } from '@/i18n';
 import { commonText } from '@/i18n/common';
 import { dotted } from '@/i18n/format';
@@ -14,20 +14,20 @@ import { useReviewRow } from './useReviewRow';
 const useReviewsToDo = () => usePagedQuery(reviewsApi.list, { query: { toDo: true, limit: 8 } });
 
 /** Everything that waits for the caller, as employee, colleague, reviewer or approver. */
-export function ToDo() {
+export function useTasks() {
   const t = useText(reviewsText);
-  const common = useText(commonText);
   const outcomes = useText(outcomesText);
   const format = useFormat();
   const reviewRow = useReviewRow('person');
   const assigned = useReviewsToDo();
-  const mine = usePagedQuery(reviewsApi.mine).data ?? [];
-  const asked = usePagedQuery(feedbackApi.mine).data ?? [];
-  const awards = useApiQuery(
+  const mine = usePagedQuery(reviewsApi.mine);
+  const asked = usePagedQuery(feedbackApi.mine);
+  const proposed = usePagedQuery(
     awardsApi.list,
     { query: { status: 'proposed', limit: 3 } },
     { enabled: useCan()(awardsApi.list) },
-  ).data?.items;
+  );
+  const awards = proposed.data ?? [];
 
   const when = ({ period, dueDate: due, status }: ReviewSummary) =>
     dotted(periodLabel(format, period), due && status === 'draft' && t('due', { due }));
@@ -46,8 +46,8 @@ export function ToDo() {
     status === 'shared' || (status === 'draft' && selfReview && !selfSubmittedAt);
 
   const tasks: RowProps[] = [
-    ...mine.filter(waitsForMe).map(ownTask),
-    ...asked.map(({ id, employeeName: name, reviewerName }): RowProps => ({
+    ...(mine.data ?? []).filter(waitsForMe).map(ownTask),
+    ...(asked.data ?? []).map(({ id, employeeName: name, reviewerName }): RowProps => ({
       icon: 'comment-account-outline',
       title: t('feedbackOn', { name }),
       subtitle: reviewerName,
@@ -55,7 +55,7 @@ export function ToDo() {
     })),
     ...(assigned.data ?? []).map(reviewerTask),
   ];
-  if (awards?.length) {
+  if (awards.length > 0) {
     const subtitle = format.list([...new Set(awards.map((award) => award.employeeName))]);
     tasks.unshift({
       icon: 'cash-check',
@@ -64,18 +64,22 @@ export function ToDo() {
       href: '/reviews/awards',
     });
   }
-  if (tasks.length === 0) return null;
+  const loading = [assigned, mine, asked, proposed].some((query) => query.isLoading);
+  return { tasks, loading, showMore: assigned.hasNextPage && assigned.fetchNextPage };
+}
 
+export function ToDo({ tasks, showMore }: ReturnType<typeof useTasks>) {
+  const t = useText(reviewsText);
+  const common = useText(commonText);
+  if (tasks.length === 0) return null;
   return (
     <Section title={t('toDo')}>
       <Rows>
-        {tasks.map((task, index) => (
-          <Row key={index} iconTone="warning" {...task} />
+        {tasks.map((task) => (
+          <Row key={JSON.stringify(task.href)} iconTone="warning" {...task} />
         ))}
       </Rows>
-      {assigned.hasNextPage && (
-        <Button kind="plain" small label={common('showMore')} onPress={assigned.fetchNextPage} />
-      )}
+      {showMore && <Button kind="plain" small label={common('showMore')} onPress={showMore} />}
     </Section>
   );
 }
