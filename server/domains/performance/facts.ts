@@ -17,12 +17,15 @@ import { own } from '../shared/rows';
 import { findPerson } from './people';
 import { findSellers, measurePeople, type Worker } from './tallies';
 
-// A large branch's medians read every colleague's days, and barely move within a minute.
+// A large branch's medians read every colleague's days, and no one sale moves them much.
 const LARGE_BRANCH = 30;
-const mediansThisMinute = new LRUCache<string, Medians>({ max: 500 });
+const recentMedians = new LRUCache<string, Medians>({ max: 500 });
 
-const minuteKey = (ctx: BusinessContext, branchId: string, { from, to }: DayRange) =>
-  [ctx.businessId, branchId, from, to, ctx.now.slice(0, 16)].join();
+/** Changes each minute while the range runs, and each hour once it is over. */
+function keyForNow(ctx: BusinessContext, branchId: string, { from, to }: DayRange) {
+  const [hour, minute] = ctx.now.split(':');
+  return [ctx.businessId, branchId, from, to, hour, to >= ctx.today && minute].join();
+}
 
 export async function readMedians(ctx: BusinessContext, branchId: string, range: DayRange) {
   const staff = await ctx.db
@@ -33,7 +36,7 @@ export async function readMedians(ctx: BusinessContext, branchId: string, range:
     );
   const measured = await measurePeople(ctx, staff, range);
   const medians = mediansOf([...measured.values()], ctx.business.decimals);
-  if (staff.length > LARGE_BRANCH) mediansThisMinute.set(minuteKey(ctx, branchId, range), medians);
+  if (staff.length > LARGE_BRANCH) recentMedians.set(keyForNow(ctx, branchId, range), medians);
   return medians;
 }
 
@@ -50,7 +53,7 @@ export async function readFacts(ctx: BusinessContext, people: readonly Worker[],
 export async function liveFacts(ctx: Context, person: Worker, branchId: string, range: DayRange) {
   const [factsFor, medians] = await Promise.all([
     readFacts(ctx, [person], range),
-    mediansThisMinute.get(minuteKey(ctx, branchId, range)) ?? readMedians(ctx, branchId, range),
+    recentMedians.get(keyForNow(ctx, branchId, range)) ?? readMedians(ctx, branchId, range),
   ]);
   return factsFor(person.id, medians);
 }
