@@ -3,13 +3,7 @@ import { awardsApi } from '@erp/core/api/review-outcomes';
 import { feedbackApi, reviewsApi } from '@erp/core/api/reviews';
 import { approveAward, declineAward, proposeAward } from '../domains/reviews/awards';
 import { listColleagues } from '../domains/reviews/colleagues';
-import {
-  closeCycle,
-  openCycle,
-  remindCycle,
-  shareCycle,
-  updateCycle,
-} from '../domains/reviews/cycles';
+import { closeCycle, openCycle, remindCycle, updateCycle } from '../domains/reviews/cycles';
 import {
   askForFeedback,
   getOwnFeedback,
@@ -19,7 +13,7 @@ import {
 import { getReview, getReviewFacts, listOwnReviews, listReviews } from '../domains/reviews/read';
 import { listAwards } from '../domains/reviews/read-awards';
 import { getCycle, getSpread, listCycles } from '../domains/reviews/read-cycles';
-import { shareReview } from '../domains/reviews/share';
+import { shareCycle, shareReview } from '../domains/reviews/share';
 import {
   acknowledgeReview,
   adjustScore,
@@ -40,7 +34,7 @@ import {
   updateReview,
   updateSelfReview,
 } from '../domains/reviews/write';
-import { route } from '../http/route';
+import { route, steppedRoute } from '../http/route';
 
 export const reviewRoutes = [
   route(reviewsApi.list, (ctx, { query }) => listReviews(ctx, query)),
@@ -78,7 +72,9 @@ export const reviewRoutes = [
   route(reviewCyclesApi.create, (ctx, { body }) => openCycle(ctx, body)),
   route(reviewCyclesApi.update, (ctx, { params, body }) => updateCycle(ctx, params.id, body)),
   route(reviewCyclesApi.remind, (ctx, { params }) => remindCycle(ctx, params.id)),
-  route(reviewCyclesApi.share, (ctx, { params }) => shareCycle(ctx, params.id)),
+  steppedRoute(reviewCyclesApi.share, (caller, { params, body }, { request }) =>
+    shareCycle(caller, params.id, { path: request.path, body }),
+  ),
   route(reviewCyclesApi.close, (ctx, { params }) => closeCycle(ctx, params.id)),
 
   route(awardsApi.list, (ctx, { query }) => listAwards(ctx, query)),

@@ -3,7 +3,7 @@ import { lastReminderDay, openingDayOf, periodToRepeat } from '@erp/core/rules/r
 import { shiftPeriod } from '@erp/core/rules/review-periods';
 import type { NewReviewCycle, ReviewCycleChanges } from '@erp/core/schemas/review-cycles';
 import { eq, isNotNull, isNull, or } from 'drizzle-orm';
-import { reviewCycles, reviews } from '../../db/schema';
+import { reviewCycles } from '../../db/schema';
 import { invalid, refused } from '../../failure';
 import { findBranch, requireBranch, requireOpenBranch } from '../shared/access';
 import type { BusinessContext, Context } from '../shared/context';
@@ -12,8 +12,7 @@ import { enrolStaff } from './enrol';
 import { skipUnbegun, takeOverLapsed } from './lapsed';
 import { findCycle, getCycle } from './read-cycles';
 import { sendReminders } from './reminders';
-import { selectRoster, type CycleRow } from './roster';
-import { shareAll } from './share';
+import type { CycleRow } from './roster';
 import { handledByCaller } from './standing';
 import { findUsableTemplate } from './templates';
 
@@ -101,21 +100,6 @@ export async function closeCycle(ctx: Context, id: string) {
 
 export async function remindCycle(ctx: Context, id: string) {
   await sendReminders(ctx, requireOpen(await findCycle(ctx, id)), handledByCaller(ctx));
-  return getCycle(ctx, id);
-}
-
-export async function shareCycle(ctx: Context, id: string) {
-  const { period } = await findCycle(ctx, id);
-  const finished = await selectRoster(
-    ctx,
-    eq(reviews.cycleId, id),
-    eq(reviews.status, 'submitted'),
-    handledByCaller(ctx),
-  )
-    .orderBy(reviews.id)
-    .for('no key update', { of: reviews });
-  await shareAll(ctx, period, finished);
-  ctx.announce({ topic: 'reviews' });
   return getCycle(ctx, id);
 }
 

@@ -180,6 +180,21 @@ export function cycleTests() {
     expect(await noticesOf(cashier, 'review_shared')).toHaveLength(1);
   });
 
+  test('sending a cycle’s share again shares nothing written since', async ({
+    hr,
+    manager,
+    openCycle,
+  }) => {
+    const cycle = await openCycle();
+    const { Sami, Mona } = await board(hr, cycle);
+    const body = { id: crypto.randomUUID() };
+    const share = () => hr.post(`/review-cycles/${cycle.id}/share`, body);
+    await finish(manager, `/reviews/${Sami.id}`);
+    await share();
+    await finish(hr, `/reviews/${Mona.id}`);
+    expect((await share()).counts).toMatchObject({ shared: 1, submitted: 1 });
+  });
+
   test('HR of one branch sees and shares only their part of a cycle', async ({
     shop,
     hr,
