@@ -15,7 +15,7 @@ import { outcomesText } from '@/i18n/review-outcomes';
 import { templatesText } from '@/i18n/review-templates';
 import { reviewsText } from '@/i18n/reviews';
 import { CycleCard } from './cycles/CycleCard';
-import { ToDo } from './ToDo';
+import { ToDo, useTasks } from './ToDo';
 import { useReviewRow } from './useReviewRow';
 
 const isUnfinished = ({ counts }: ReviewCycle) =>
