@@ -23,7 +23,14 @@ describe('exports', () => {
   test.each(['csv', 'xlsx'])('items exported as %s import again unchanged', async (format) => {
     const [shop, other] = [await openShop(server), await openShop(server)];
     for (const item of awkward) await shop.addItem(item);
-    await shop.addItem({ qty: '2.125', branchId: shop.harbour });
+    await shop.addItem({
+      qty: '2.125',
+      branchId: shop.harbour,
+      supplier: 'Mill',
+      targetLevel: 9,
+      packSize: 6,
+      leadTimeDays: 3,
+    });
     const file = await shop.owner.get('/exports/items', { format });
 
     const again = await bring(shop.owner, 'items', file, { branchId: shop.main });

@@ -94,6 +94,14 @@ describe('a file as people save it reads like a clean one', () => {
   });
 });
 
+test('Arabic names among English columns survive the encoding that Excel saves them in', async () => {
+  const text =
+    'Name,Description,Price\nشاي أخضر,Green tea in a box of twenty,10\nقهوة عربية,Coffee,25';
+  const { values, remarks } = await read(iconv.encode(text, 'windows-1256'));
+  expect(values.map(({ name }) => name)).toEqual(['شاي أخضر', 'قهوة عربية']);
+  expect(remarks).toEqual(['1 guessed_encoding']);
+});
+
 describe('other products’ exports', () => {
   test('Loyverse: variants lean on their parent, and the branch’s own store is read', async () => {
     const { values, remarks } = await read([
@@ -184,6 +192,7 @@ describe('nothing is guessed', () => {
       '2 two_way_date',
       '3 not_a_date',
     ]);
+    expect(await dueDates(['46450'])).toEqual(['2027-03-04']);
     expect(await dueDates(['03/04/2027'], { dateOrder: 'month_first' })).toEqual(['2027-03-04']);
   });
 
@@ -233,7 +242,8 @@ describe('nothing is guessed', () => {
 
   test('unknown headers wait for a mapping, and a file needs no header', async () => {
     const file = ['Bezeichnung;Betrag', 'Tee;2,5'];
-    expect(await read(file)).toMatchObject({
+    expect(await refusalOf(file)).toBe('400 no_name_column');
+    expect(await read(file, { dryRun: true })).toMatchObject({
       remarks: ['1 no_name_column'],
       layout: { columns: [{ title: 'Bezeichnung', example: 'Tee' }, { title: 'Betrag' }] },
     });

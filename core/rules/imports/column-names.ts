@@ -65,6 +65,10 @@ export const columnNames = {
       'reorder level|reorder point|low stock|stock alert count*|minimum stock|min stock',
       'stock mínimo|existencias bajas|punto de pedido|حد الطلب|حد إعادة الطلب|الحد الأدنى',
     ),
+    targetLevel: names('target level|optimal stock|maximum stock|stock máximo|الحد الأقصى'),
+    supplier: names('supplier|default vendor name|vendor|vendors|proveedor|proveedores|المورد'),
+    packSize: names('pack size|unidades por caja|حجم العبوة'),
+    leadTimeDays: names('lead time days|días de entrega|أيام التوريد'),
     tracked: names(
       'track stock|tracked|track inventory|seguir el inventario|rastrear inventario|تتبع المخزون',
     ),

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { isExists } from 'date-fns/isExists';
 import { foldForSearch } from '../typed-text';
 
@@ -19,11 +20,16 @@ function dayOf(year = '', month = '', day = '') {
     : undefined;
 }
 
+/** The day that a spreadsheet stores as a count of days. */
+export const serialDay = (serial: number, dayZero = '1899-12-30') =>
+  new Date(Date.parse(dayZero) + Math.floor(serial) * millisecondsInDay).toISOString().slice(0, 10);
+
 const either = (day?: string) => ({ day_first: day, month_first: day });
 
 /** The day that a text names under each order: none, where it is no date in that order. */
 export function dateReadings(typed: string): Record<DateOrder, string | undefined> {
   const text = foldForSearch(typed).replace(TIME_OF_DAY, '');
+  if (/^[2-6]\d{4}(\.\d+)?$/.test(text)) return either(serialDay(Number(text)));
   const parts = /^(\d{4})(\d\d)(\d\d)$/.exec(text)?.slice(1) ?? text.match(/\d+/g) ?? [];
   const [first = '', second, third] = parts;
   const yearFirst = first.length === 4;

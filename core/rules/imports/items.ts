@@ -26,6 +26,10 @@ export interface ItemValues {
   taxRate?: string;
   unit?: string;
   reorderLevel?: string | null;
+  targetLevel?: string;
+  supplier?: string;
+  packSize?: string;
+  leadTimeDays?: number;
   isRaw?: boolean;
   tracked?: boolean;
   archived?: boolean;
@@ -37,6 +41,9 @@ const isOff = keywords('off|desactivado|إيقاف');
 const isService = keywords('service|servicio|consumable|consumible|خدمة');
 // What Shopify and Square call the only variant of an item that has no options.
 const isPlaceholder = keywords('default title|regular');
+
+/** Other products write 0 for a figure that was never set. */
+const unlessZero = (figure?: string) => (figure === '0' ? undefined : figure);
 
 const optionsOf = (row: RowReader) =>
   row.shown('variant') ||
@@ -76,6 +83,7 @@ function itemReader(source: Source) {
     const shared = {
       name: ownName ?? parent?.name,
       category: row.text('category') ?? parent?.category,
+      supplier: row.text('supplier') ?? parent?.supplier,
       unit: row.text('unit', 30) ?? parent?.unit,
       taxRate: row.shown('taxRate') ? taxRateOf(row) : parent?.taxRate,
       tracked: row.flag('tracked') ?? (hasNoStock ? false : parent?.tracked),
@@ -92,10 +100,13 @@ function itemReader(source: Source) {
       sku: row.code('sku', 100),
       barcode: barcodeOf(row),
       cost: row.number('cost', COST_PLACES),
-      qty: row.number('qty', QUANTITY_PLACES, 'negative_stock'),
+      qty: row.number('qty', QUANTITY_PLACES, { ifNegative: 'negative_stock' }),
       reorderLevel: isOff(row.shown('reorderLevel'))
         ? null
         : row.number('reorderLevel', QUANTITY_PLACES),
+      targetLevel: unlessZero(row.number('targetLevel', QUANTITY_PLACES)),
+      packSize: unlessZero(row.number('packSize', QUANTITY_PLACES)),
+      leadTimeDays: Number(row.number('leadTimeDays', 0, { max: '365' })) || undefined,
       isRaw: row.flag('isRaw'),
     };
     return Object.assign(priceOf(row), shared, own);

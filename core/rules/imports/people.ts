@@ -21,7 +21,7 @@ export const customerRules = (source: Source): RowRules<CustomerValues> => ({
   read: (row) => ({
     name: row.personName(),
     phone: westernDigits(row.code('phone', 40) ?? '') || undefined,
-    debt: row.number('debt', source.decimals, 'negative_debt'),
+    debt: row.number('debt', source.decimals, { ifNegative: 'negative_debt' }),
     dueDate: row.day('dueDate'),
   }),
   identify: (customer) => ({ code: nameAndPhone(customer), name: nameKey(customer.name) }),

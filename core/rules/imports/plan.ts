@@ -43,12 +43,13 @@ export interface PlannedRow<Values> {
 
 export const nameKey = (name?: string) => name && tidy(name).toLowerCase();
 
+const SAYS_SOMETHING = /[\p{L}\p{N}\p{So}]/u;
 const isTotal = keywords('total|totals|grand total|sum|totales|total general|الإجمالي|المجموع');
 const isSubtotal = keywords('subtotal|المجموع الفرعي');
 
 function reasonToSkip(row: RowReader, fields: ImportField[]): RemarkCode | undefined {
   const { source, line } = row;
-  if (fields.every((field) => !row.shown(field))) return 'nothing_to_import';
+  if (!fields.some((field) => SAYS_SOMETHING.test(row.shown(field)))) return 'nothing_to_import';
   if (fields.every((field) => row.shown(field) === source.titleOf(field))) return 'repeated_header';
 
   // Total is also a brand, so only the foot of a table is taken for one.

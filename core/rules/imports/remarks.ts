@@ -33,6 +33,8 @@ export const remarkTexts = {
   total_row: 'The row is a total',
   repeated_header: 'The row repeats the header',
   rival_column: 'This column was read, and not "{{other}}"',
+  guessed_encoding:
+    'The text was read as {{encoding}}: if names look wrong, choose another encoding',
   other_sheet: 'The sheet "{{name}}" was not read',
   untracked_stock: 'The item is untracked, so its stock was left out',
   stock_kept: 'The item already has stock moves here, so its stock stays at {{kept}}',

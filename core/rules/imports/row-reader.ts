@@ -17,6 +17,12 @@ const SHEET_ERROR = /^#(N\/A|[¡¿]?[A-Z/0]+[!?])$/;
 const SHORTENED = /^\d([.,]\d+)?e\+\d+$/i;
 const MAX_NUMBER = '999999999999';
 
+interface Range {
+  max?: string;
+  /** Leaves a negative value out with this remark, in place of refusing its row. */
+  ifNegative?: RemarkCode;
+}
+
 /** Reads one row's cells as values. A blank or faulty cell gives none, and a fault is remarked on. */
 export class RowReader {
   readonly remarks: Remark[] = [];
@@ -73,7 +79,7 @@ export class RowReader {
   }
 
   /** Rounded to `places`, since a formula's result has more than anyone meant. */
-  number(field: ImportField, places: number, ifNegative?: RemarkCode) {
+  number(field: ImportField, places: number, { max = MAX_NUMBER, ifNegative }: Range = {}) {
     const cell = this.#value(field) && this.source.cellOf(this.line, field);
     if (!cell) return undefined;
     const readings = this.source.numberReadings(cell);
@@ -81,10 +87,10 @@ export class RowReader {
     if (!value) return this.remark('refused', twoWays ? 'two_way_number' : 'not_a_number', field);
 
     const number = round(value, places);
-    if (number.gte(0) && number.lte(MAX_NUMBER)) return number.abs().toFixed();
+    if (number.gte(0) && number.lte(max)) return number.abs().toFixed();
     return ifNegative && number.lt(0)
       ? this.remark('partial', ifNegative, field)
-      : this.remark('refused', 'out_of_range', field, { max: MAX_NUMBER });
+      : this.remark('refused', 'out_of_range', field, { max });
   }
 
   day(field: ImportField) {

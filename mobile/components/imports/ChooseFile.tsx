@@ -50,7 +50,7 @@ export function ChooseFile({ frame, onChosen }: ChooseFileProps) {
           onChange={setKind}
         />
       )}
-      <Empty icon="file-import-outline" title={t(`title.${kind}`)} text={t(`help.${kind}`)} />
+      <Empty icon="file-upload-outline" title={t(`title.${kind}`)} text={t(`help.${kind}`)} />
       <Text tone="muted" align="center">
         {t('limits', importLimits)}
       </Text>

@@ -9,7 +9,7 @@ import { importsText } from '@/i18n/imports';
 export function ImportButton({ kind }: { kind: ImportKind }) {
   return (
     <IconButton
-      icon="file-import-outline"
+      icon="file-upload-outline"
       label={useText(importsText)('fromFile')}
       access={importsApi[kind]}
       onPress={() => router.push(`/import?kind=${kind}`)}

@@ -29,7 +29,8 @@ const TELLING = [
 ];
 
 const remarkRow = ({ row, column, outcome, code, details }: Remark): RowProps => ({
-  title: dotted(t('row', { row }), column),
+  title: t('row', { row }),
+  subtitle: column,
   pill: outcome !== 'note' && { label: t(`outcome.${outcome}`), tone: tones[outcome] },
   children: <Text tone="muted">{remarksText.t(code, details)}</Text>,
 });
@@ -109,6 +110,11 @@ export function Report({ report, columns }: { report: ImportReport; columns?: Re
         facts={[
           ...(['created', 'updated', 'unchanged', 'refused', 'skipped'] as const).map(count),
           { label: t('rows'), value: format.quantity(report.rows), strong: true },
+          counts.problems > 0 && {
+            label: t('problems'),
+            value: format.quantity(counts.problems),
+            tone: 'warning',
+          },
         ]}
       />
       {tabs.length > 1 && (

@@ -46,15 +46,20 @@ function looksLikeATable(text: string) {
   return true;
 }
 
-/** Judged from the first letter outside ASCII on, since what comes before reads the same in all. */
+const OTHER_ALPHABETS = /1256|1251|874|GB18030|Big5|Shift_JIS|EUC-KR/;
+
+/**
+ * chardet takes a whole table, which is mostly codes and figures, for Western text. So it is shown
+ * only the words of another alphabet, where bytes outside ASCII come in runs.
+ */
 function encodingOf(bytes: Buffer) {
+  if (/^(fffe|feff|..00)/.test(bytes.toString('hex', 0, 2))) return 'UTF-16';
   if (isUtf8(bytes)) return 'UTF-8';
-  const from =
-    bytes.lastIndexOf(
-      '\n',
-      bytes.findIndex((byte) => byte > 127),
-    ) + 1;
-  return chardet.detect(bytes.subarray(from, from + SAMPLE_BYTES)) ?? 'windows-1252';
+  const from = bytes.findIndex((byte) => byte > 127);
+  const runs = bytes.toString('latin1', from, from + SAMPLE_BYTES).match(/[\x80-\xff]+/g) ?? [];
+  if (runs.filter((run) => run.length > 2).length < runs.length / 4) return 'windows-1252';
+  const guesses = chardet.analyse(Buffer.from(` ${runs.join(' ')} `, 'latin1'));
+  return guesses.find(({ name }) => OTHER_ALPHABETS.test(name))?.name ?? 'windows-1256';
 }
 
 export function openCsv(bytes: Buffer, encoding = encodingOf(bytes)) {

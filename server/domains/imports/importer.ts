@@ -35,10 +35,18 @@ export interface Importer<Values> {
   ) => Promise<{ outcomes: RowOutcome[]; save: () => Promise<void> | void }>;
 }
 
-type Value = string | boolean | null | undefined;
+type Value = string | number | boolean | null | undefined;
 type Fields = Partial<Record<ImportField, Value>>;
 
-const figures = new Set<string>(['price', 'cost', 'taxRate', 'reorderLevel', 'salary']);
+const figures = new Set<string>([
+  'price',
+  'cost',
+  'taxRate',
+  'reorderLevel',
+  'targetLevel',
+  'packSize',
+  'salary',
+]);
 
 function isSame(field: string, stored: Value, given: Value) {
   if (typeof stored !== 'string' || typeof given !== 'string') return stored === given;

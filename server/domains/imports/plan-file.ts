@@ -14,6 +14,7 @@ import { sourceOf, type Conventions, type Source } from '@erp/core/rules/imports
 import { textOf } from '@erp/core/rules/imports/table';
 import type { ImportQuery, ImportReport, Remark } from '@erp/core/schemas/imports';
 import { v5 } from 'uuid';
+import { invalid } from '../../failure';
 import { readTable } from './read-table';
 import { addRemarks, emptyReport } from './report';
 
@@ -36,18 +37,19 @@ export interface FilePlan {
 
 const EXAMPLE_LENGTH = 60;
 // A step holds the embedded database's one connection, and a till may be waiting for it.
-const STEP_WEIGHT = 300;
+const ROWS_A_STEP = { items: 300, customers: 300, employees: 15 };
+/** How many rows one with opening stock or debt counts for. */
 const BOOKED_ROW_WEIGHT = 4;
 
 const namingFields: ImportField[] = ['name', 'sku', 'firstName', 'lastName', 'company'];
 
-function inSteps(rows: readonly { values: object }[]) {
+function inSteps(rows: readonly { values: object }[], size: number) {
   const steps: string[] = [];
   let [start, weight] = [0, 0];
   rows.forEach(({ values }, index) => {
-    const { qty, debt, salary } = values as Partial<Record<ImportField, unknown>>;
-    weight += (qty ?? debt ?? salary ?? '0') === '0' ? 1 : BOOKED_ROW_WEIGHT;
-    if (weight < STEP_WEIGHT && index < rows.length - 1) return;
+    const { qty, debt } = values as Partial<Record<ImportField, unknown>>;
+    weight += (qty ?? debt ?? '0') === '0' ? 1 : BOOKED_ROW_WEIGHT;
+    if (weight < size && index < rows.length - 1) return;
     steps.push(JSON.stringify(rows.slice(start, index + 1)));
     [start, weight] = [index + 1, 0];
   });
@@ -100,8 +102,15 @@ export async function planFile(job: FileJob): Promise<FilePlan> {
     report,
     unread.map((name) => remarkOn(header, 'note', 'other_sheet', { name })),
   );
+  const { encoding } = origin;
+  if (encoding && !encoding.startsWith('UTF') && !job.query.encoding) {
+    addRemarks(report, [remarkOn(header, 'note', 'guessed_encoding', { encoding })]);
+  }
   if (!namingFields.some((field) => field in mapping)) {
-    addRemarks(report, [remarkOn(header, 'refused', 'no_name_column')]);
+    const remark = remarkOn(header, 'refused', 'no_name_column');
+    // A preview answers with the columns, so that they can be mapped.
+    if (!job.query.dryRun) throw invalid('file', remark.code, remark.message);
+    addRemarks(report, [remark]);
     return { report: { ...report, refused: rows.length }, steps: [] };
   }
 
@@ -109,6 +118,6 @@ export async function planFile(job: FileJob): Promise<FilePlan> {
   addRemarks(report, plan.remarks);
   return {
     report: { ...report, refused: plan.refused, skipped: plan.skipped },
-    steps: inSteps(plan.accepted),
+    steps: inSteps(plan.accepted, ROWS_A_STEP[job.kind]),
   };
 }
