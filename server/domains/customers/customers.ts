@@ -12,15 +12,15 @@ import { byId, findRow, matching, own } from '../shared/rows';
 const debts = (ctx: Context, condition?: SQL) =>
   sql`from ${sales} where ${debtsWhere(ctx, eq(sales.customerId, customers.id), condition)}`;
 
-const isOverdue = (ctx: Context) =>
-  sql<boolean>`exists (select ${debts(ctx, lt(sales.dueDate, ctx.today))})`;
+const lateDebts = (ctx: Context) => debts(ctx, lt(sales.dueDate, ctx.today));
 
 const selectCustomers = (ctx: Context) =>
   ctx.db
     .select({
       ...getTableColumns(customers),
       balance: sql<string>`(select round(coalesce(sum(total - paid_amount), 0), ${ctx.business.decimals}) ${debts(ctx)})`,
-      overdue: isOverdue(ctx),
+      // For an EXISTS here, the planner would hash every overdue debt of the business.
+      overdue: sql<boolean>`(select count(*) > 0 ${lateDebts(ctx)})`,
     })
     .from(customers);
 
@@ -30,7 +30,7 @@ export function listCustomers(ctx: Context, query: CustomerQuery) {
     customers,
     matching(customers.searchText, query.q),
     query.owing ? sql`exists (select ${debts(ctx)})` : undefined,
-    query.overdue ? isOverdue(ctx) : undefined,
+    query.overdue ? sql`exists (select ${lateDebts(ctx)})` : undefined,
   );
   return listPage(
     selectCustomers(ctx),

@@ -54,7 +54,10 @@ export async function getStatement(ctx: Context, customerId: string): Promise<St
 export async function overdueDebts(ctx: Context, branchId?: string) {
   const late = only(
     await ctx.db
-      .select({ total: total(amountOwed), count: count() })
+      .select({
+        total: sql<string>`${total(sales.total)} - ${total(sales.paidAmount)}`,
+        count: count(),
+      })
       .from(sales)
       .where(
         debtsWhere(ctx, lt(sales.dueDate, ctx.today), inBranches(ctx, sales.branchId, branchId)),
