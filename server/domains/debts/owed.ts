@@ -11,7 +11,6 @@ import { findRow, only, own, total } from '../shared/rows';
 
 /** Spelled out, not a parameter, so that the indexes over open sales always apply. */
 export const isOwed = sql`${sales.status} = 'open'`;
-export const amountOwed = sql<string>`${sales.total} - ${sales.paidAmount}`;
 
 /** The unpaid sales of the caller's branches. */
 export const debtsWhere = (ctx: Context, ...conditions: (SQL | undefined)[]) =>

@@ -6,7 +6,7 @@ import type { Services } from '../../services';
 import { notify } from '../notifications/notify';
 import { perform, type BusinessContext } from '../shared/context';
 import { own } from '../shared/rows';
-import { amountOwed, isOwed } from './owed';
+import { isOwed } from './owed';
 
 const REMINDERS_A_STEP = 200;
 
@@ -25,7 +25,7 @@ function findUnreminded(ctx: BusinessContext) {
       saleId: sales.id,
       branchId: sales.branchId,
       dueDate: sql<string>`${sales.dueDate}`,
-      amount: amountOwed,
+      amount: sql<string>`${sales.total} - ${sales.paidAmount}`,
       customerId: customers.id,
       customer: customers.name,
     })

@@ -1,6 +1,4 @@
-import { dec } from '@erp/core/money';
 import { isControlAccount } from '@erp/core/rules/journals';
-import { debit } from '@erp/core/rules/postings';
 import { DONE } from '@erp/core/schemas/common';
 import type { JournalChanges, NewJournal } from '@erp/core/schemas/journals';
 import { costCenters, draftLines, journals } from '../../db/schema';
@@ -11,7 +9,7 @@ import { money, readAmount } from '../shared/amounts';
 import type { Context } from '../shared/context';
 import { anyOf, byId, own } from '../shared/rows';
 import { holdJournal } from './hold';
-import { announceBooks, postJournal } from './post';
+import { announceBooks, postingOf, postJournal } from './post';
 import { getJournal } from './read';
 
 /** A line of no branch is the whole business's, so only those who work in all branches write one. */
@@ -92,14 +90,7 @@ export async function deleteDraft(ctx: Context, id: string) {
 
 export async function postDraft(ctx: Context, id: string) {
   const { date, memo, lines } = await takeDraft(ctx, id);
-  const postings = lines.map((line) =>
-    debit(
-      { id: line.accountId },
-      dec(line.debit).minus(line.credit),
-      line.branchId,
-      line.costCenterId,
-    ),
-  );
+  const postings = lines.map(postingOf);
   if (!postJournal(ctx, { id, source: 'manual', sourceId: null, memo, date }, postings)) {
     throw refused('journal_empty', 'A journal must be for more than 0');
   }

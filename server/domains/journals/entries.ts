@@ -1,13 +1,16 @@
 import type { PageQuery } from '@erp/core/schemas/common';
 import type { EntryQuery } from '@erp/core/schemas/journals';
 import { eq, sql, type SQL } from 'drizzle-orm';
-import { accounts, costCenters, journalLines, journals, type draftLines } from '../../db/schema';
+import { accounts, costCenters, draftLines, journalLines, journals } from '../../db/schema';
 import { inScope } from '../accounts/balances';
 import type { Context } from '../shared/context';
 import { listPage } from '../shared/paging';
 import { own } from '../shared/rows';
 
 export type LineTable = typeof journalLines | typeof draftLines;
+
+export const lineTableOf = ({ status }: { status: string }): LineTable =>
+  status === 'draft' ? draftLines : journalLines;
 
 /** A line's columns, with the names of its account and cost center. */
 export function namedLine(ctx: Context, lines: LineTable) {

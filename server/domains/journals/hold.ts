@@ -1,16 +1,16 @@
 import { eq } from 'drizzle-orm';
-import { draftLines, journalLines, journals } from '../../db/schema';
+import { journals } from '../../db/schema';
 import { forbidden } from '../../failure';
 import { worksEverywhere, worksIn } from '../shared/access';
 import type { Context } from '../shared/context';
 import { findRow, own } from '../shared/rows';
-import { namedLine } from './entries';
+import { lineTableOf, namedLine } from './entries';
 
 /** Locks a journal and reads it whole, for a caller who works in the branches of all its lines. */
 export async function holdJournal(ctx: Context, id: string) {
   ctx.lock(`journal ${id}`);
   const head = await findRow(ctx, journals, id, 'Journal');
-  const table = head.status === 'draft' ? draftLines : journalLines;
+  const table = lineTableOf(head);
   const lines = await ctx.db
     .select(namedLine(ctx, table))
     .from(table)

@@ -1,9 +1,10 @@
 import { dec, sum, ZERO } from '@erp/core/money';
 import { seesReports } from '@erp/core/permissions';
-import { debit, type Posting } from '@erp/core/rules/postings';
+import { debit, swapSides, type Posting } from '@erp/core/rules/postings';
 import type { JournalSource } from '@erp/core/schemas/journals';
 import { eq } from 'drizzle-orm';
-import { accountDays, journalLines, journals } from '../../db/schema';
+import { accountDays, journalLines, journals, type draftLines } from '../../db/schema';
+import type { RowOf } from '../../db/stage';
 import { refused } from '../../failure';
 import { accountIdOf } from '../accounts/system-accounts';
 import { money, roundMoney } from '../shared/amounts';
@@ -69,6 +70,14 @@ export function postJournal(
   return head.id;
 }
 
+export const postingOf = (line: RowOf<typeof draftLines>) =>
+  debit(
+    { id: line.accountId },
+    dec(line.debit).minus(line.credit),
+    line.branchId,
+    line.costCenterId,
+  );
+
 /** Posts the mirror image of a journal. A document that posted none has none to reverse. */
 export async function reverseJournal(ctx: Context, journalId: string, head: JournalHead) {
   const lines = await ctx.db
@@ -76,13 +85,5 @@ export async function reverseJournal(ctx: Context, journalId: string, head: Jour
     .from(journalLines)
     .where(own(ctx, journalLines, eq(journalLines.journalId, journalId)))
     .orderBy(journalLines.position);
-  const mirrored = lines.map((line) =>
-    debit(
-      { id: line.accountId },
-      dec(line.credit).minus(line.debit),
-      line.branchId,
-      line.costCenterId,
-    ),
-  );
-  return postJournal(ctx, { ...head, reversalOf: journalId }, mirrored);
+  return postJournal(ctx, { ...head, reversalOf: journalId }, swapSides(lines.map(postingOf)));
 }

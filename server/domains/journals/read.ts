@@ -8,7 +8,7 @@ import { inBranches } from '../shared/access';
 import type { Context } from '../shared/context';
 import { listPage } from '../shared/paging';
 import { anyOf, byId, groupBy, ifGiven, nameOfUser, only, own } from '../shared/rows';
-import { namedLine, type LineTable } from './entries';
+import { lineTableOf, namedLine, type LineTable } from './entries';
 
 const LINE_TABLES: LineTable[] = [journalLines, draftLines];
 const reversals = alias(journals, 'reversals');
@@ -23,10 +23,11 @@ const selectJournals = (ctx: Context) =>
     })
     .from(journals);
 
-async function withLines<Head extends { id: string }>(ctx: Context, heads: Head[]) {
+async function withLines<Head extends { id: string; status: string }>(ctx: Context, heads: Head[]) {
   const ids = heads.map(({ id }) => id);
+  const tables = new Set(heads.map(lineTableOf));
   const lines = await Promise.all(
-    LINE_TABLES.map((table) =>
+    [...tables].map((table) =>
       ctx.db
         .select(namedLine(ctx, table))
         .from(table)
