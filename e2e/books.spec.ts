@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { button, chip, choose, expect, field, fill, press, row, shown, tab, test } from './support';
+import { button, chip, choose, expect, field, fill, press, row, shown, test } from './support';
 
 test('a credit sale due yesterday shows overdue, and paying it in full makes it paid', async ({
   shop,
@@ -49,7 +49,7 @@ test('a journal posts once it balances and the device is online, and reaches the
 
   await press(page, 'Back');
   await expect(row(page, "Month's profit")).toContainText('-$100.00');
-  await tab(page, 'Reports').click();
+  await row(page, "Month's profit").click();
   const [download] = await Promise.all([page.waitForEvent('download'), press(page, 'Export CSV')]);
   expect(await readFile(await download.path(), 'utf8')).toContain(',Profit,,-100.00');
   await row(page, 'General expenses').click();
