@@ -1,7 +1,8 @@
 import { dayIn, firstDayOf } from '@erp/core/calendar';
 import { dec, type DecimalLike } from '@erp/core/money';
 import type { Business } from '@erp/core/schemas/business';
-import type { Language } from '.';
+import { currentLanguage, type Language } from '.';
+import { setApart } from './bidi';
 
 type Locale = Pick<Business, 'currency' | 'decimals' | 'timeZone'>;
 
@@ -82,4 +83,4 @@ export function formatFor(locale: Locale, language: Language): Format {
 
 /** Joins the parts of a subtitle, leaving out the empty ones. */
 export const dotted = (...parts: (string | false | null | undefined)[]) =>
-  parts.filter(Boolean).join(' · ');
+  parts.flatMap((part) => (part ? setApart(part, currentLanguage()) : [])).join(' · ');

@@ -1,5 +1,6 @@
 import { createInstance } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
+import { setApart } from './bidi';
 import type { Format } from './format';
 
 export const languageNames = { en: 'English', ar: 'العربية' } as const;
@@ -14,7 +15,7 @@ void i18n.use(initReactI18next).init({
   initAsync: false,
   keySeparator: false,
   nsSeparator: false,
-  interpolation: { escapeValue: false },
+  interpolation: { escape: (value) => setApart(value, currentLanguage()) },
   react: { useSuspense: false },
 });
 

@@ -1,9 +1,9 @@
 import { reloadAppAsync } from 'expo';
 import type { ReactNode } from 'react';
-import { I18nManager } from 'react-native';
+import { I18nManager, View } from 'react-native';
 import { directionOf, type Language } from '@/i18n';
 
-/** A phone changes the direction of its layout only on a reload. */
+/** A phone's own parts, and libraries that ask it, change direction only on a reload. */
 export async function turnLayout(language: Language) {
   const rightToLeft = directionOf(language) === 'rtl';
   I18nManager.allowRTL(rightToLeft);
@@ -15,5 +15,7 @@ export async function turnLayout(language: Language) {
 export const textSide: (side: 'start' | 'end', language: Language) => 'left' | 'right' = (side) =>
   side === 'start' ? 'left' : 'right';
 
-export const DirectionRoot = ({ children }: { language: Language; children: ReactNode }) =>
-  children;
+// Set here too, since at each start expo-localization puts iOS back to the device's direction.
+export function DirectionRoot({ language, children }: { language: Language; children: ReactNode }) {
+  return <View style={{ flex: 1, direction: directionOf(language) }}>{children}</View>;
+}

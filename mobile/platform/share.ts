@@ -1,6 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
+import { withoutMarks } from '@/i18n/bidi';
 
 export async function shareText(message: string) {
   await Share.share({ message });
@@ -12,7 +13,7 @@ export async function shareFile(
   content: string | Uint8Array<ArrayBuffer>,
   mimeType: string,
 ) {
-  const file = new File(Paths.cache, name.replace(/[\\/:*?"<>|#%]/g, '-'));
+  const file = new File(Paths.cache, withoutMarks(name).replace(/[\\/:*?"<>|#%]/g, '-'));
   file.create({ overwrite: true });
   file.write(content);
   await shareAsync(file.uri, { mimeType, dialogTitle: name });

@@ -1,4 +1,5 @@
 import { toast } from '@/components/ui';
+import { withoutMarks } from '@/i18n/bidi';
 import { commonText } from '@/i18n/common';
 import type * as Phone from './share';
 
@@ -6,7 +7,7 @@ const DOWNLOAD_START_MS = 60_000;
 
 export const shareFile: typeof Phone.shareFile = async (name, content, type) => {
   const href = URL.createObjectURL(new Blob([content], { type }));
-  Object.assign(document.createElement('a'), { href, download: name }).click();
+  Object.assign(document.createElement('a'), { href, download: withoutMarks(name) }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
 };
 

@@ -1,7 +1,7 @@
 import { i18n } from '@/i18n';
 import { commonText } from '@/i18n/common';
 import { describeError } from '@/i18n/errors';
-import { formatFor } from '@/i18n/format';
+import { dotted, formatFor } from '@/i18n/format';
 import { ApiError } from '@/services/api/errors';
 import { toCsv } from '@/services/csv';
 import { html, htmlTable, layOutDocument } from '@/services/documents';
@@ -35,6 +35,12 @@ test('Arabic counts take their own plural forms', () => {
     '3 نتائج',
     '11 نتيجة',
   ]);
+});
+
+test('a Latin name leaves an Arabic line right to left', async () => {
+  await i18n.changeLanguage('ar');
+  expect(dotted('Main', '7 يناير')).toBe('\u200f\u2068Main\u2069 · 7 يناير');
+  expect(commonText.t('removeNamed', { name: 'Tea' })).toBe('إزالة \u200f\u2068Tea\u2069');
 });
 
 test('a refusal that no area words is never shown in English to a reader of Arabic', async () => {

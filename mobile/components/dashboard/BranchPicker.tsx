@@ -47,6 +47,7 @@ export function BranchPicker() {
       ArrowDownIconComponent={() => <Icon name="chevron-down" tone="brand" />}
       ArrowUpIconComponent={() => <Icon name="chevron-up" tone="brand" />}
       style={[inputOutline, styles.box]}
+      arrowIconContainerStyle={styles.arrow}
       dropDownContainerStyle={styles.list}
       textStyle={[
         styles.text,
@@ -60,5 +61,6 @@ const styles = StyleSheet.create({
   box: { paddingHorizontal: space.lg, borderColor: colors.border },
   // In the flow of the page: Android does not scroll a list that hangs outside its parent.
   list: { position: 'relative', top: 0, borderColor: colors.border, boxShadow: shadows.card },
+  arrow: { marginLeft: 0 },
   text: { color: colors.text, fontSize: typeScale.row.fontSize },
 });

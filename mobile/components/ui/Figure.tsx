@@ -2,6 +2,7 @@ import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space, type Tone } from '@/constants/tokens';
+import { withoutMarks } from '@/i18n/bidi';
 import { Card } from './Card';
 import { Inline } from './Flow';
 import { Icon, type IconName } from './Icon';
@@ -21,7 +22,7 @@ interface FigureProps {
 }
 
 export function Figure({ label, value = '–', note, icon, tone, href }: FigureProps) {
-  const length = String(value).replace(/[\u200e\u200f\u2068\u2069]/g, '').length;
+  const length = withoutMarks(String(value)).length;
   return (
     <Card
       style={[styles.figure, { minWidth: length * 12 + space.xxl }]}

@@ -40,3 +40,9 @@ jest.mock('expo-sqlite/kv-store', () => ({
     multiRemove = async (keys) => keys.forEach((key) => this.rows.delete(key));
   },
 }));
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
