@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/tokens';
 import { useMembership } from '@/hooks';
 import { useText } from '@/i18n';
+import { dotted } from '@/i18n/format';
 import { pinText } from '@/i18n/pin';
 import { roleLabel } from '@/i18n/roles';
 import { hasPin } from '@/services/pins';
@@ -67,6 +68,7 @@ export const switchSeller = () => present<undefined>((close) => <SellerSwitch on
 
 /** On the sign-in screen: those who are signed in on this device already, and need only a PIN. */
 export function ReturningSellers() {
+  const t = useText(pinText);
   const profiles = Object.values(useSessions((sessions) => sessions.profiles));
   return (
     <Rows>
@@ -77,7 +79,8 @@ export function ReturningSellers() {
               key={member.id}
               icon="dialpad"
               title={member.name}
-              subtitle={business?.name}
+              subtitle={dotted(business?.name, t('enter'))}
+              selected
               onPress={() => takeOver(member)}
             />
           ),

@@ -2,8 +2,8 @@ import { useRef } from 'react';
 import { useKeys } from '@/platform/keys';
 import type * as Phone from './KeyboardScanner';
 
-/** A scanner's keys come closer together than this, and a person's seldom do. */
-const BURST_GAP_MS = 80;
+/** Even over Bluetooth, a scanner's keys come closer together than this. */
+const BURST_GAP_MS = 250;
 const SHORTEST_CODE = 3;
 
 export const KeyboardScanner: typeof Phone.KeyboardScanner = ({ listening, onCode }) => {

@@ -18,9 +18,11 @@ interface CartLineProps {
   line: BillLine;
   /** Why the branch's stock does not cover it. */
   warning?: string;
+  /** Keeps to `LINE_HEIGHT`. */
+  brief: boolean;
 }
 
-function CartLineView({ line, warning }: CartLineProps) {
+function CartLineView({ line, warning, brief }: CartLineProps) {
   const t = useText(tillText);
   const common = useText(commonText);
   const format = useFormat();
@@ -42,13 +44,18 @@ function CartLineView({ line, warning }: CartLineProps) {
         style={styles.words}
       >
         <Column grow gap="none">
-          <Text variant="label" numberOfLines={2}>
+          <Text variant="label" numberOfLines={brief ? 1 : 3}>
             {name}
           </Text>
-          <Text variant="caption" tone={warning ? 'warning' : discount ? 'good' : 'muted'} numeric>
+          <Text
+            variant="caption"
+            tone={warning ? 'warning' : discount ? 'good' : 'muted'}
+            numberOfLines={brief ? 1 : 3}
+            numeric
+          >
             {warning ??
               dotted(
-                t('perUnit', { price: format.money(line.price), unit }),
+                t(unit === 'pcs' ? 'each' : 'perUnit', { price: format.money(line.price), unit }),
                 discount && t('off', { off }),
               )}
           </Text>
@@ -77,7 +84,10 @@ function CartLineView({ line, warning }: CartLineProps) {
 export const CartLine = memo(
   CartLineView,
   (a, b) =>
-    a.line.entered === b.line.entered && a.line.item === b.line.item && a.warning === b.warning,
+    a.line.entered === b.line.entered &&
+    a.line.item === b.line.item &&
+    a.warning === b.warning &&
+    a.brief === b.brief,
 );
 
 const styles = StyleSheet.create({

@@ -50,15 +50,24 @@ export function CartBar({ bill, children }: { bill: Bill; children?: ReactNode }
 }
 
 /** The cart's lines, scrolled to the one last added to. */
-export function CartLines({ bill, station }: { bill: Bill; station: Station }) {
+export function CartLines({
+  bill,
+  station,
+  brief,
+}: {
+  bill: Bill;
+  station: Station;
+  brief: boolean;
+}) {
   const t = useText(tillText);
   const format = useFormat();
   const list = useRef<FlashListRef<BillLine>>(null);
   const shortages = shortagesIn(bill.lines, useStockOnHand(), station);
   const latest = bill.cart.lines.findIndex(({ key }) => key === bill.cart.latest);
+  const latestQty = bill.lines[latest]?.qty;
   const showLatest = () =>
     void (latest >= 0 && list.current?.scrollToIndex({ index: latest, viewPosition: 1 }));
-  useEffect(showLatest, [latest]);
+  useEffect(showLatest, [latest, latestQty, brief]);
 
   const describe = ({ available, elsewhere: [other] }: Shortage) =>
     dotted(
@@ -80,7 +89,9 @@ export function CartLines({ bill, station }: { bill: Bill; station: Station }) {
       ref={list}
       data={bill.lines}
       keyExtractor={({ entered }) => entered.key}
-      renderItem={({ item: line }) => <CartLine line={line} warning={warnings.get(line.item.id)} />}
+      renderItem={({ item: line }) => (
+        <CartLine line={line} brief={brief} warning={warnings.get(line.item.id)} />
+      )}
       onLoad={showLatest}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

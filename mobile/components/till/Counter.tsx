@@ -38,18 +38,18 @@ export function Counter({ station }: { station: Station }) {
   const listening = !useOverlayOpen() && inView;
   const [view, setView] = useState<'tiles' | 'camera' | 'cart'>('tiles');
   const [searching, setSearching] = useState(false);
-  const [paying, setPaying] = useState(false);
+  const [paying, setPaying] = useState<{ byKeyboard: boolean } | false>(false);
 
   const scanning = view === 'camera';
   const cartFills = !wide && !searching && view !== 'tiles';
   const docked = !wide && !cartFills;
   const dockedLines = searching ? 0 : window.height < TALL_WINDOW ? 1 : 2;
 
-  async function startPaying() {
+  async function startPaying(byKeyboard = false) {
     Keyboard.dismiss();
     try {
       await till.check(bill, station);
-      setPaying(true);
+      setPaying({ byKeyboard });
     } catch (error) {
       haptics.failure();
       const [title = '', ...lines] = describeError(error).split('\n');
@@ -59,7 +59,10 @@ export function Counter({ station }: { station: Station }) {
 
   return (
     <View style={[styles.fill, wide && styles.sideBySide]}>
-      <KeyboardScanner listening={inView} onCode={selling.scan} />
+      <KeyboardScanner
+        listening={listening || (inView && (showsReceipt || !!paying))}
+        onCode={selling.scan}
+      />
       <View style={!cartFills && styles.fill}>
         <Finder
           selling={selling}
@@ -97,7 +100,7 @@ export function Counter({ station }: { station: Station }) {
           bill={bill}
           listening={listening}
           shown={wide && Platform.OS === 'web'}
-          onPay={startPaying}
+          onPay={() => startPaying(true)}
         />
       </View>
 
@@ -119,7 +122,7 @@ export function Counter({ station }: { station: Station }) {
           <View
             style={docked ? { height: dockedLines * LINE_HEIGHT, overflow: 'hidden' } : styles.fill}
           >
-            <CartLines bill={bill} station={station} />
+            <CartLines bill={bill} station={station} brief={docked} />
           </View>
           <PayBar bill={bill} brief={docked} onPay={startPaying} />
         </View>
@@ -127,6 +130,7 @@ export function Counter({ station }: { station: Station }) {
 
       {paying && bill.lines.length > 0 && (
         <PayDialog
+          {...paying}
           bill={bill}
           onPay={(payment) => selling.sell(bill, payment).then(() => setPaying(false))}
           onClose={() => setPaying(false)}

@@ -1,4 +1,3 @@
-import { dec } from '@erp/core/money';
 import type { CatalogueItem } from '@erp/core/schemas/catalogue';
 import { Image } from 'expo-image';
 import { memo } from 'react';
@@ -10,36 +9,39 @@ import { tillText } from '@/i18n/till';
 import { haptics } from '@/platform/haptics';
 import { serverAddress } from '@/services/preferences';
 import { Text, Touch } from '../ui';
-import { StockNote } from './StockNote';
+import { StockNote, stockWords } from './StockNote';
 
 const TINT_ALPHA = '24';
 
-/** A category keeps its tint on every device, so that the hand learns where things are. */
-function tintOf({ category, name }: CatalogueItem) {
-  const hash = [...(category ?? name)].reduce(
-    (sum, letter) => (sum * 31 + letter.charCodeAt(0)) % 9973,
-    0,
-  );
-  return `${chartColors[hash % chartColors.length]}${TINT_ALPHA}`;
-}
+const tintOf = (shade: number) => `${chartColors[shade % chartColors.length]}${TINT_ALPHA}`;
 
 interface ItemTileProps {
   item: CatalogueItem;
+  /** Any whole number; tiles that share it share their tint. */
+  shade: number;
   stock?: string;
   inCart?: string;
   onAdd: (item: CatalogueItem) => void;
 }
 
-export const ItemTile = memo(function ItemTile({ item, stock, inCart, onAdd }: ItemTileProps) {
+export const ItemTile = memo(function ItemTile({
+  item,
+  shade,
+  stock,
+  inCart,
+  onAdd,
+}: ItemTileProps) {
   const t = useText(tillText);
   const format = useFormat();
+  const price = item.priceAtTill ? t('askPrice') : format.money(item.price);
+  const label = format.list([item.name, price, ...(stock ? [stockWords(stock, format)] : [])]);
   function add() {
     haptics.tick();
     onAdd(item);
   }
   return (
-    <Touch onPress={add} style={[styles.tile, !!inCart && styles.chosen]}>
-      <View style={[styles.face, { backgroundColor: tintOf(item) }]}>
+    <Touch aria-label={label} onPress={add} style={[styles.tile, !!inCart && styles.chosen]}>
+      <View style={[styles.face, { backgroundColor: tintOf(shade) }]}>
         {!!item.photoUrl && (
           <Image
             source={serverAddress() + item.photoUrl}
@@ -56,9 +58,9 @@ export const ItemTile = memo(function ItemTile({ item, stock, inCart, onAdd }: I
       </View>
       <View style={styles.figures}>
         <Text variant="label" numberOfLines={1} numeric>
-          {item.priceAtTill ? t('askPrice') : format.money(item.price)}
+          {price}
         </Text>
-        {!!stock && <StockNote qty={dec(stock)} />}
+        {!!stock && <StockNote qty={stock} />}
       </View>
       {!!inCart && (
         <View style={styles.badge}>

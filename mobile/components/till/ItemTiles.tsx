@@ -121,6 +121,7 @@ export const ItemTiles = memo(function ItemTiles({ branchId, width, onAdd }: Ite
         renderItem={({ item }) => (
           <ItemTile
             item={item}
+            shade={item.category ? categories.indexOf(item.category) : item.name.charCodeAt(0)}
             stock={item.tracked ? onHand?.(item.id, branchId).toFixed() : undefined}
             inCart={inCart(item)}
             onAdd={onAdd}

@@ -17,11 +17,13 @@ import { methods, usePaymentForm, type Method } from './usePaymentForm';
 
 interface PayDialogProps {
   bill: Bill;
+  /** Opened by a key, so the amount can be typed at once and Enter confirms. */
+  byKeyboard: boolean;
   onPay: (payment: Payment) => Promise<void>;
   onClose: () => void;
 }
 
-export function PayDialog({ bill, onPay, onClose }: PayDialogProps) {
+export function PayDialog({ bill, byKeyboard, onPay, onClose }: PayDialogProps) {
   const t = useText(payingText);
   const till = useText(tillText);
   const { money } = useFormat();
@@ -32,7 +34,7 @@ export function PayDialog({ bill, onPay, onClose }: PayDialogProps) {
   const underWay = useRef<Promise<void>>(undefined);
   const pay = (payment: Payment) =>
     (underWay.current ??= onPay(payment).finally(() => (underWay.current = undefined)));
-  const form = usePaymentForm(bill, method, pay);
+  const form = usePaymentForm(bill, { method, byKeyboard }, pay);
 
   const { total } = bill;
   const { tendered, cashPart = 0, downPayment = 0 } = form.parsed ?? {};
@@ -46,15 +48,9 @@ export function PayDialog({ bill, onPay, onClose }: PayDialogProps) {
   useKeys(({ key, on }) => {
     if (picking) return false;
     if (key === 'F9') setMethod(methods[methods.indexOf(method) + 1] ?? 'cash');
-    else if (key === 'Enter' && on === 'nothing') void form.submit();
+    else if (key === 'Enter' && on === 'nothing' && byKeyboard) void form.submit();
     else if (key === 'F4') void chooseCustomer();
-    else
-      return void (
-        method === 'cash' &&
-        on !== 'field' &&
-        /^\p{Nd}$/u.test(key) &&
-        form.focus('tendered')
-      );
+    else return false;
     return true;
   });
 

@@ -12,6 +12,7 @@ import { z } from 'zod';
 import { useBusiness, useCan } from '@/hooks';
 import { commonText } from '@/i18n/common';
 import { tillText } from '@/i18n/till';
+import { useKeys } from '@/platform/keys';
 import {
   changeLine,
   removeLine,
@@ -119,6 +120,13 @@ function LineEditor({
       );
       close();
     },
+  });
+
+  // Most edits end with the quantity, so Enter saves from any field.
+  useKeys(({ key, on }) => {
+    const saves = key === 'Enter' && on === 'field';
+    if (saves) void form.submit();
+    return saves;
   });
 
   function remove() {

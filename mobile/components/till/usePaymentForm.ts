@@ -58,7 +58,7 @@ function paymentOf(method: Method, values: Values): Payment {
 
 export function usePaymentForm(
   bill: Bill,
-  method: Method,
+  { method, byKeyboard }: { method: Method; byKeyboard: boolean },
   onPay: (payment: Payment) => Promise<void>,
 ) {
   const t = useText(payingText);
@@ -66,7 +66,7 @@ export function usePaymentForm(
   const today = useFormat().today();
 
   const fieldsFor = (hasDownPayment: boolean): Record<Method, FieldList<Values>> => ({
-    cash: [{ name: 'tendered', type: 'decimal', label: t('received') }],
+    cash: [{ name: 'tendered', type: 'decimal', label: t('received'), autoFocus: byKeyboard }],
     card: [],
     split: [
       { name: 'cashPart', type: 'decimal', label: t('cashPart'), optional: false, autoFocus: true },

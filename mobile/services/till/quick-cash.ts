@@ -6,11 +6,11 @@ const OFFERED = 4;
 export function quickCash(total: Decimal): string[] {
   if (total.eq(ZERO)) return [];
   const smallest = dec(10).pow(Math.max(total.e - 1, 0));
-  const amounts = [1, 5, 10, 20, 50, 100, 200].map((size) => {
+  const amounts = [1, 5, 10, 20, 50, 100].map((size) => {
     const note = smallest.times(size);
     const over = total.mod(note);
     return over.eq(ZERO) ? total : total.minus(over).plus(note);
   });
   const above = amounts.filter((amount) => amount.gt(total)).sort((a, b) => a.cmp(b));
-  return [...new Set(above.map((amount) => amount.toFixed()))].slice(0, OFFERED);
+  return [...new Set(above.map((amount) => amount.toFixed()))].slice(-OFFERED);
 }

@@ -23,6 +23,7 @@ export function createShelf<Row extends { id: string }>(
   const buckets = new Map<string, Map<string, Row>>();
   const unsaved = new Set<string>();
   let since: string | undefined;
+  let lastStored: string | undefined;
 
   const bucketName = (id: string) => id.slice(-2);
   function bucketOf(id: string) {
@@ -34,8 +35,10 @@ export function createShelf<Row extends { id: string }>(
 
   const save = () =>
     exclusively(prefix, async () => {
-      // A browser tab that is behind must not overwrite what another has stored.
-      if (!since || since < ((await storedSince()) ?? '')) return;
+      const stored = await storedSince();
+      // Changes must not land on a copy that was wiped, or that another tab has taken further.
+      if (!since || (stored !== lastStored && (!stored || stored > since))) return;
+      const saved = since;
       const names = [...unsaved];
       unsaved.clear();
       const rows = names.map((each): [string, string] => [
@@ -44,7 +47,8 @@ export function createShelf<Row extends { id: string }>(
       ]);
       // What could not be stored still serves from memory, and is stored with the next change.
       await bulk
-        .multiSet([...rows, [sinceKey, JSON.stringify(since)]])
+        .multiSet([...rows, [sinceKey, JSON.stringify(saved)]])
+        .then(() => (lastStored = saved))
         .catch(() => names.forEach((each) => unsaved.add(each)));
     });
 
@@ -62,18 +66,19 @@ export function createShelf<Row extends { id: string }>(
     },
 
     async load(onRow?: (row: Row) => void) {
-      let stored = await storedSince();
+      lastStored = await storedSince();
+      let damaged = false;
       const keys = await keysUnder(bulk, `${prefix}rows.`);
       while (keys.length > 0) {
         for (const rows of await readValues<Row[]>(bulk, keys.splice(0, BUCKETS_A_READ))) {
-          if (!rows) stored = undefined;
+          damaged ||= !rows;
           for (const row of rows ?? []) {
             bucketOf(row.id).set(row.id, row);
             onRow?.(row);
           }
         }
       }
-      since = stored;
+      since = damaged ? undefined : lastStored;
     },
 
     /** Reads every page of changes since the last pull. `read` puts each page's rows here. */
