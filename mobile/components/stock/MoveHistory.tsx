@@ -1,4 +1,6 @@
+import { workOrdersApi } from '@erp/core/api/production';
 import { reconciliationsApi } from '@erp/core/api/reconciliations';
+import { returnsApi } from '@erp/core/api/returns';
 import { salesApi } from '@erp/core/api/sales';
 import { stockApi } from '@erp/core/api/stock';
 import { dec } from '@erp/core/money';
@@ -11,6 +13,16 @@ import { useText } from '@/i18n';
 import { dotted } from '@/i18n/format';
 import { countsText } from '@/i18n/reconciliations';
 import { stockText } from '@/i18n/stock';
+
+const documents = {
+  sale: ['/sales', salesApi.get],
+  return: ['/returns', returnsApi.get],
+  receive: ['/stock/receipts', stockApi.receipt],
+  transfer: ['/stock/transfers', stockApi.transfer],
+  adjust: ['/reconciliations', reconciliationsApi.get],
+  consume: ['/workorders', workOrdersApi.get],
+  produce: ['/workorders', workOrdersApi.get],
+} as const;
 
 const wordedReasons = [...countReasons, EXPLAINED_BY_SALE] as const;
 
@@ -26,14 +38,8 @@ export function MoveHistory({ itemId }: { itemId: string }) {
   const { nameOf } = useBranches();
   const moves = usePagedQuery(stockApi.moves, { query: { itemId, limit: 20 } });
 
-  function documentOf({ type, refId }: StockMove) {
-    if (type === 'receive') return `/stock/receipts/${refId}`;
-    if (type === 'transfer') return `/stock/transfers/${refId}`;
-    if (type === 'adjust' && can(reconciliationsApi.get)) return `/reconciliations/${refId}`;
-    if (type === 'sale' && can(salesApi.get)) return `/sales/${refId}`;
-  }
-
   function row(move: StockMove): RowProps {
+    const [path, access] = documents[move.type];
     const known = wordedReasons.find((reason) => reason === move.reason);
     return {
       title: t(`move.${kindOf(move)}`),
@@ -41,7 +47,7 @@ export function MoveHistory({ itemId }: { itemId: string }) {
       value: format.signed(move.qty),
       valueTone: dec(move.qty).gt(0) ? 'good' : undefined,
       note: t('after', { qty: move.qtyAfter }),
-      href: documentOf(move),
+      href: can(access) ? `${path}/${move.refId}` : undefined,
     };
   }
 

@@ -10,9 +10,6 @@ import { queryClient } from '@/services/query-client';
 export const shop = JSON.parse(process.env.STAND_IN_SHOP);
 export const routeFiles = getMockContext(join(__dirname, '../../app'));
 
-// Any finite time would leave timers that keep Jest running.
-queryClient.setQueryDefaults([], { gcTime: Infinity });
-
 /** After this, `call` and `write` act as that user too. By default it is the shop's Owner. */
 export async function signIn(tokens = shop.tokens) {
   usePreferences.setState({ serverAddress: shop.url });
