@@ -50,7 +50,7 @@ const runnable = chosen.filter(({ missing }) => !missing);
 
 await buildIfStale(['server']);
 if (runnable.some(({ name }) => name === 'postgres')) {
-  process.env.TEST_DATABASE_URL ||= await startPostgres(postgres);
+  process.env.TEST_DATABASE_URL ||= (await startPostgres(postgres)).url;
 }
 console.log(`Running on ${cores} cores: ${runnable.map(({ name }) => name).join(', ')}`);
 const failed = await runSteps(runnable, cores);

@@ -35,11 +35,11 @@ function account() {
 }
 
 /**
- * Starts a server on a free loopback port, which lasts as long as this process. Returns its URL.
+ * Starts a server on a free loopback port, which lasts at most as long as this process.
  * @param {string} programs
  */
-export async function startPostgres(programs, { durable = false } = {}) {
-  const folder = fs.mkdtempSync(join(tmpdir(), 'erp-postgres-'));
+export async function startPostgres(programs, { durable = false, parent = tmpdir() } = {}) {
+  const folder = fs.mkdtempSync(join(parent, 'erp-postgres-'));
   const user = account();
   if (user.uid) fs.chownSync(folder, user.uid, user.gid);
   const call = (program, ...args) =>
@@ -59,10 +59,16 @@ export async function startPostgres(programs, { durable = false } = {}) {
     `port = ${port}\nlisten_addresses = '127.0.0.1'\nunix_socket_directories = ''\nmax_connections = 300\nfsync = ${durable}\n`,
   );
   call('pg_ctl', '--log=log', '--wait', 'start');
-  process.once('exit', () => {
+  function remove() {
+    process.off('exit', remove);
     call('pg_ctl', '--mode=immediate', 'stop');
     fs.rmSync(folder, { recursive: true });
-  });
+  }
+  process.once('exit', remove);
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(1));
-  return `postgres://postgres@127.0.0.1:${port}/postgres`;
+  return {
+    url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    restart: (mode) => call('pg_ctl', '--log=log', `--mode=${mode}`, '--wait', 'restart'),
+    remove,
+  };
 }

@@ -66,10 +66,13 @@ export class Client {
       body: carriesId(endpoint) ? { id: randomUUID(), ...given } : given,
     };
     await this.server.beforeCall?.(request, this);
+    const { tokens } = this;
     let response = await this.send(request);
-    if (response.status === 401 && this.tokens.refreshToken) {
-      const { refreshToken } = this.tokens;
-      this.tokens = await new Client(this.server).post('/auth/refresh', { refreshToken });
+    if (response.status === 401 && tokens.refreshToken) {
+      const { refreshToken } = tokens;
+      // Calls that are refused together share one refresh.
+      tokens.next ??= new Client(this.server).post('/auth/refresh', { refreshToken });
+      this.tokens = await tokens.next;
       response = await this.send(request);
     }
     if (response.status >= 400) throw new ApiError(response, request);

@@ -13,7 +13,7 @@ const BUILT = [
   fileURLToPath(new URL('../../../bin/cloud-retail-erp.js', import.meta.url)),
 ];
 
-export const scratchFolder = () => fs.mkdtempSync(join(tmpdir(), 'erp-'));
+export const scratchFolder = (parent = tmpdir()) => fs.mkdtempSync(join(parent, 'erp-'));
 
 /** Starts the built command with these settings alone, so that it never meets anyone's real data. */
 function launch(args: string[], env: Environment, [program = '', ...first] = BUILT) {
