@@ -74,6 +74,28 @@ describe.skipIf(testServerUrl)('the embedded database', () => {
     expect(await owner.all('/sales')).toHaveLength(20);
   });
 
+  test('it comes back by itself, with its data, after its log could not be written', async () => {
+    const folder = scratchFolder();
+    const engine = await openEmbedded(folder);
+    const add = (email) =>
+      engine.pool.query('insert into users (id, email) values (gen_random_uuid(), $1)', [email]);
+    await add('before');
+    const diskFull = vi.spyOn(fs, 'writeSync').mockImplementation(() => {
+      throw Object.assign(new Error('No space left on device'), { code: 'ENOSPC' });
+    });
+    await expect(add('during').finally(() => diskFull.mockRestore())).rejects.toMatchObject({
+      severity: 'PANIC',
+    });
+
+    await add('after');
+    expect((await engine.pool.query('select email from users')).rows).toEqual([
+      { email: 'before' },
+      { email: 'after' },
+    ]);
+    await engine.close();
+    fs.rmSync(folder, { recursive: true });
+  });
+
   test('a folder of another format is refused untouched', async () => {
     await (await openEmbedded(env.DATA_DIR)).close();
     fs.writeFileSync(inCluster('FORMAT'), 'pglite-9.9\n');
