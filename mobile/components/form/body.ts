@@ -52,9 +52,8 @@ export function asRead<Typed>(typed: Typed, read: unknown): Typed {
   const parts = Object.entries(typed).map(
     ([key, part]) => [key, asRead<unknown>(part, (read as Values | undefined)?.[key])] as const,
   );
-  return (
-    Array.isArray(typed) ? parts.map(([, part]) => part) : Object.fromEntries(parts)
-  ) as Typed;
+  if (Array.isArray(typed)) return parts.map(([, part]) => part) as Typed;
+  return Object.fromEntries<unknown>(parts) as Typed;
 }
 
 /** The first fault at each path. */

@@ -21,7 +21,7 @@ export function rowCollector(extent: 'top' | 'whole') {
   return {
     rows,
     isFull: () => extent === 'top' && rows.length >= TOP_ROWS,
-    add(row: number, given: TableRow['cells']) {
+    add: (row: number, given: TableRow['cells']) => {
       const cells = given.slice(0, given.findLastIndex(isFilled) + 1);
       if (cells.length > 0)
         rows.push({ row, cells, width: Math.min(given.length, importLimits.columns) });

@@ -46,7 +46,7 @@ async function jobFor<Values>(
     if (!can(caller, ...anyOf)) barred[field as ImportField] = 'needs_permission';
   }
   const recordPages: string[] = [];
-  for await (const page of pagesOf(caller, stored, 2000)) recordPages.push(JSON.stringify(page));
+  for await (const page of pagesOf(caller, stored, 1000)) recordPages.push(JSON.stringify(page));
   return { kind, path, query, business: caller.business, branches, branchId, barred, recordPages };
 }
 

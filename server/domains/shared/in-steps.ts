@@ -7,7 +7,7 @@ export type ReadPage<Row, Ctx = Context> = (ctx: Ctx, page: PageQuery) => Promis
 export async function* pagesOf<Row, Ctx>(
   caller: { step: Step<Ctx> },
   read: ReadPage<Row, Ctx>,
-  limit = 1000,
+  limit = 500,
 ) {
   let cursor: string | undefined;
   do {
