@@ -1,0 +1,1 @@
+export { LoansHome as default } from '@/components/loans/LoansHome';

@@ -1,0 +1,1 @@
+export { MyPay as default } from '@/components/payroll/MyPay';

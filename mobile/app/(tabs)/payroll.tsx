@@ -1,0 +1,1 @@
+export { RunList as default } from '@/components/payroll/RunList';

@@ -1,0 +1,1 @@
+export { AttendanceSheet as default } from '@/components/employees/AttendanceSheet';

@@ -1,0 +1,4 @@
+import { Settlement } from '@/components/loans/Settlement';
+import { withRouteId } from '@/components/layout';
+
+export default withRouteId(Settlement);

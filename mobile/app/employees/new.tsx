@@ -1,0 +1,1 @@
+export { AddEmployee as default } from '@/components/employees/EmployeeEditor';

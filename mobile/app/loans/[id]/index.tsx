@@ -1,0 +1,4 @@
+import { LoanDetail } from '@/components/loans/LoanDetail';
+import { withRouteId } from '@/components/layout';
+
+export default withRouteId(LoanDetail);

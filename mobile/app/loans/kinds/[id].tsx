@@ -1,0 +1,4 @@
+import { EditLoanKind } from '@/components/loans/LoanKinds';
+import { withRouteId } from '@/components/layout';
+
+export default withRouteId(EditLoanKind);

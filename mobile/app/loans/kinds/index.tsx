@@ -1,0 +1,1 @@
+export { LoanKinds as default } from '@/components/loans/LoanKinds';

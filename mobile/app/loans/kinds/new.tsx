@@ -1,0 +1,1 @@
+export { AddLoanKind as default } from '@/components/loans/LoanKinds';

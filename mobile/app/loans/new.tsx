@@ -1,0 +1,1 @@
+export { NewLoan as default } from '@/components/loans/NewLoan';

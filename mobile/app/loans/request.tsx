@@ -1,0 +1,1 @@
+export { RequestLoan as default } from '@/components/loans/RequestLoan';

@@ -1,0 +1,1 @@
+export { Payslip as default } from '@/components/payroll/Payslip';

@@ -1,0 +1,1 @@
+export { RunRoute as default } from '@/components/payroll/Run';
