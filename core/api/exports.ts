@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { keepsStaff, movesStock, type Permission } from '../permissions';
+import { keepsStaff, movesStock, seesLoans, type Permission } from '../permissions';
 import { datedExport, exportTypes, listExport } from '../schemas/exports';
 import { endpoint } from './endpoint';
 
@@ -29,6 +29,7 @@ export const listExportsApi = {
   saleLines: exportOf('sale-lines', datedExport, ['reports.view', 'acct.post']),
   journals: exportOf('journals', datedExport, ['acct.post']),
   employees: exportOf('employees', listExport, keepsStaff),
+  loans: exportOf('loans', listExport, seesLoans),
 };
 export type ExportedList = keyof typeof listExportsApi;
 export const exportedLists = Object.keys(listExportsApi) as ExportedList[];

@@ -2,10 +2,13 @@ import type { Access } from '@erp/core/api/endpoint';
 import { exportsAnyList } from '@erp/core/api/exports';
 import { importsAnyKind } from '@erp/core/api/imports';
 import {
+  keepsStaff,
+  seesLoans,
   seesProfit,
   seesReports,
   seesSales,
   movesStock,
+  seesStaff,
   seesStock,
   watchesStock,
 } from '@erp/core/permissions';
@@ -21,8 +24,11 @@ import { returnsText } from '@/i18n/returns';
 import { shiftsText } from '@/i18n/shifts';
 import { exportsText } from '@/i18n/exports';
 import { importsText } from '@/i18n/imports';
+import { employeesText } from '@/i18n/employees';
 import { itemsText } from '@/i18n/items';
 import { journalsText } from '@/i18n/journals';
+import { loansText } from '@/i18n/loans';
+import { payrollText } from '@/i18n/payroll';
 import { countsText } from '@/i18n/reconciliations';
 import { reportsText } from '@/i18n/reports';
 import { salesText } from '@/i18n/sales';
@@ -160,6 +166,45 @@ export const modules: AppModule[] = [
   },
 
   // People
+  {
+    href: '/employees',
+    title: () => employeesText.t('title'),
+    icon: 'account-group-outline',
+    group: 'people',
+    access: seesStaff,
+    tabRank: 50,
+  },
+  {
+    href: '/attendance',
+    title: () => employeesText.t('attendance'),
+    icon: 'calendar-check-outline',
+    group: 'people',
+    access: keepsStaff,
+  },
+  {
+    href: '/payroll',
+    title: () => payrollText.t('title'),
+    icon: 'cash-multiple',
+    group: 'people',
+    access: ['hr.payroll'],
+    tabRank: 55,
+  },
+  {
+    href: '/loans',
+    title: () => loansText.t('title'),
+    icon: 'hand-coin-outline',
+    group: 'people',
+    access: seesLoans,
+    tabRank: 60,
+  },
+  {
+    href: '/my-pay',
+    title: () => payrollText.t('myPay'),
+    icon: 'wallet-outline',
+    group: 'people',
+    access: 'member',
+    tabRank: 90,
+  },
   {
     href: '/reviews',
     title: () => reviewsText.t('title'),

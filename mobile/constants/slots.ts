@@ -6,6 +6,7 @@ import { PhoneNotifier } from '@/components/inbox/PhoneNotifier';
 import { ItemOutlook } from '@/components/outlook/ItemOutlook';
 import { ItemPhoto } from '@/components/photos/ItemPhoto';
 import { SendPhotos } from '@/components/photos/SendPhotos';
+import { WaitingLoansFigure } from '@/components/loans/WaitingLoansFigure';
 import { OverdueFigure, ProfitFigure } from '@/components/reports/DashboardFigures';
 import { SecuritySection } from '@/components/settings/SecuritySection';
 import { KeepInStep } from '@/components/sync/KeepInStep';
@@ -22,7 +23,13 @@ export const slots: Slots = {
 
   background: [KeepInStep, SendPhotos, PhoneNotifier],
 
-  dashboardFigures: [LowStockFigure, OverdueFigure, ProfitFigure, ReviewsFigure],
+  dashboardFigures: [
+    LowStockFigure,
+    OverdueFigure,
+    ProfitFigure,
+    ReviewsFigure,
+    WaitingLoansFigure,
+  ],
 
   dashboardCards: [],
 

@@ -1,6 +1,7 @@
 import { attendanceApi } from '@erp/core/api/attendance';
 import { employeesApi } from '@erp/core/api/employees';
 import { router } from 'expo-router';
+import { ImportButton } from '@/components/imports/ImportButton';
 import { BranchSwitch, ListScreen } from '@/components/layout';
 import { IconButton } from '@/components/ui';
 import { useBranches } from '@/hooks';
@@ -19,12 +20,15 @@ export function EmployeeList() {
       endpoint={employeesApi.list}
       request={{ query: { branchId: selectedId } }}
       actions={
-        <IconButton
-          icon="calendar-check-outline"
-          label={t('attendance')}
-          access={attendanceApi.sheet}
-          onPress={() => router.push('/attendance')}
-        />
+        <>
+          <ImportButton kind="employees" />{' '}
+          <IconButton
+            icon="calendar-check-outline"
+            label={t('attendance')}
+            access={attendanceApi.sheet}
+            onPress={() => router.push('/attendance')}
+          />
+        </>
       }
       filters={[
         { label: t('current'), query: { active: true } },

@@ -6,12 +6,14 @@ import { goBack } from '@/components/layout';
 import { useBusiness } from '@/hooks';
 import { useText } from '@/i18n';
 import { authText } from '@/i18n/auth';
+import { payrollText } from '@/i18n/payroll';
 import { settingsText } from '@/i18n/settings';
 import { refreshProfile } from '@/services/auth';
 
 export function BusinessDetails() {
   const t = useText(settingsText);
   const auth = useText(authText);
+  const payroll = useText(payrollText);
   const deviceZone = getCalendars()[0]?.timeZone;
   const form = useApiForm(businessApi.update, {
     initial: useBusiness(),
@@ -49,6 +51,13 @@ export function BusinessDetails() {
         label: t('leadDays'),
         hint: t('leadDaysHelp'),
         section: t('reminders'),
+      },
+      {
+        name: 'workingDays',
+        type: 'integer',
+        label: payroll('workingDays'),
+        hint: payroll('workingDaysHelp'),
+        section: payroll('title'),
       },
     ],
     onSaved: () => refreshProfile().then(goBack),

@@ -10,6 +10,7 @@ import type { Caller } from '../../http/route';
 import { requireBranch } from '../shared/access';
 import { pagesOf } from '../shared/in-steps';
 import type { List } from './list';
+import { loanList } from './loan-list';
 import { customerList, employeeList, journalList } from './office-lists';
 import { saleLineList, saleList } from './sale-lists';
 import { itemList, moveList } from './stock-lists';
@@ -23,6 +24,7 @@ const lists: Record<ExportedList, List> = {
   saleLines: saleLineList,
   journals: journalList,
   employees: employeeList,
+  loans: loanList,
 };
 
 type Table = ReturnType<List>;
