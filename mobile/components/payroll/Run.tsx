@@ -5,21 +5,13 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { DetailScreen, PagedRows } from '@/components/layout';
 import { SalaryLock } from '@/components/salary-lock';
-import {
-  Actions,
-  Button,
-  Column,
-  DeadEnd,
-  Fact,
-  SearchBox,
-  Section,
-  Summary,
-} from '@/components/ui';
+import { Actions, Button, Column, Empty, Fact, SearchBox, Section, Summary } from '@/components/ui';
 import { useApiQuery, useDebounced, useFormat, usePagedQuery } from '@/hooks';
 import { useText } from '@/i18n';
 import { commonText } from '@/i18n/common';
 import { dotted } from '@/i18n/format';
 import { payrollText } from '@/i18n/payroll';
+import { write } from '@/services/api';
 import { approveRun, payRun, redraftRun, reverseRun } from './run-actions';
 import { deducted, runPill, slipPath } from './wording';
 
@@ -110,7 +102,15 @@ export function Run({ month }: { month: string }) {
             <Slips run={run} />
           </>
         ) : (
-          <DeadEnd reason="notFound" />
+          <Empty
+            icon="cash-multiple"
+            title={format.month(month)}
+            text={t('emptyHelp')}
+            action={{
+              label: t('draft'),
+              onPress: () => write(payrollApi.draft, { params: { month } }),
+            }}
+          />
         )
       }
     </DetailScreen>
