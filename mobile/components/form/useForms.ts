@@ -1,5 +1,5 @@
 import type { Endpoint, ReplyOf, RequestOf } from '@erp/core/api/endpoint';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { v4 as newId } from 'uuid';
 import type { z } from 'zod';
 import { commonText } from '@/i18n/common';
@@ -22,7 +22,14 @@ export interface ApiFormOptions<E extends BodyEndpoint> extends FormOptions<z.in
 
 /** A form over an endpoint's body. A POST keeps its client id until saved; a PATCH sends only changes. */
 export function useApiForm<E extends BodyEndpoint>(endpoint: E, options: ApiFormOptions<E>) {
-  const { savedText = commonText.t('saved'), onSaved = goBack } = options;
+  const sending = useRef(false);
+  // Left while its call was under way, the form has no screen of its own to close.
+  const shown = useRef(true);
+  useEffect(() => {
+    shown.current = true;
+    return () => void (shown.current = false);
+  }, []);
+  const { savedText = commonText.t('saved'), onSaved = () => shown.current && goBack() } = options;
   const params = options.params as Record<string, string> | undefined;
   const changesOnly = endpoint.method === 'PATCH';
   const [id, setId] = useState(() => newId());
@@ -45,20 +52,24 @@ export function useApiForm<E extends BodyEndpoint>(endpoint: E, options: ApiForm
     {
       changesOnly,
       async save({ body, before }) {
+        sending.current = true;
         const reply = await send(endpoint, {
           params,
           body: changesOnly ? changesIn(body, before) : body,
-        }).catch((error: unknown) => {
-          if (hasCode(error, 'id_reused')) setId(newId());
-          throw error;
-        });
+        })
+          .catch((error: unknown) => {
+            if (hasCode(error, 'id_reused')) setId(newId());
+            throw error;
+          })
+          .finally(() => (sending.current = false));
         if (savedText) toast.success(savedText);
         await onSaved(reply);
         setId(newId());
       },
     },
   );
-  return { ...form, access: endpoint.access };
+  const hasUnsaved = () => (sending.current ? form.dirty : form.hasUnsaved());
+  return { ...form, hasUnsaved, access: endpoint.access };
 }
 
 export interface LocalFormOptions<Schema extends z.ZodType> extends FormOptions<z.input<Schema>> {
