@@ -80,7 +80,10 @@ test('a cycle runs through HR, manager and employee to a raise on the payslip', 
   await press(hr, 'Approve');
   await press(inDialog(hr), 'Approve');
   await expect(shown(employee, 'From April 2030')).toBeVisible();
-  // PAYSLIP
+
+  await team.hr.post('/payroll/2030-04/draft');
+  await team.hr.post('/payroll/2030-04/approve');
+  expect(await team.cashier.all('/me/payslips')).toMatchObject([{ net: '3150.00' }]);
 });
 
 test('a draft outlasts a lost connection, and another writer is never overwritten unseen', async ({

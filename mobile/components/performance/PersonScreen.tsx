@@ -35,11 +35,7 @@ import { addNote, Notes } from './Notes';
 
 function Trend({ trend }: Pick<Performance, 'trend'>) {
   const t = useText(performanceText);
-  const format = useFormat();
-  const endOf = (period: string) => {
-    const month = monthOf(daysOfPeriod(period).to);
-    return `${format.shortMonth(month)} ${month.slice(0, 4)}`;
-  };
+  const endOf = (period: string) => monthOf(daysOfPeriod(period).to).split('-').reverse().join('/');
   return (
     <Card>
       <Inline spread>

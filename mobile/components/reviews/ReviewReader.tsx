@@ -105,7 +105,7 @@ export function ReviewReader({ review, onEdit }: { review: Review; onEdit: () =>
           tone="neutral"
           title={steps('adjustment', adjustment)}
           text={adjustment.reason}
-          footnote={dotted(adjustment.byName, format.dayOf(adjustment.at))}
+          footnote={dotted(format.dayOf(adjustment.at), adjustment.byName)}
         />
       ))}
       <Outcomes review={review} />
