@@ -40,7 +40,7 @@ export const bodyOf = (fields: Field[], values: Values): Values =>
   Object.fromEntries(
     fields
       .filter(({ name }) => !isLocal(name))
-      .map((field) => [field.name, sentValue(field, values[field.name])])
+      .map((field) => [field.name, sentValue(field, values[field.name])] as const)
       .filter(([, value]) => value !== undefined),
   );
 
