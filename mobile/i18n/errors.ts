@@ -112,7 +112,8 @@ export function describeIssue(issue: z.core.$ZodIssue): string {
   switch (issue.code) {
     case 'custom':
       return (
-        textForCode(issue.params?.code, issue.params) ?? inEnglishOr(issue.message, t('invalid'))
+        textForCode(String(issue.params?.code), issue.params) ??
+        inEnglishOr(issue.message, t('invalid'))
       );
     case 'invalid_type':
       return t(['int', 'number'].includes(issue.expected) ? 'wholeNumber' : 'required');

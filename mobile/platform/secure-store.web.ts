@@ -1,7 +1,7 @@
 import type * as Phone from './secure-store';
 
 export const secureStore: typeof Phone.secureStore = {
-  get: async (key) => localStorage.getItem(key),
-  set: async (key, value) => localStorage.setItem(key, value),
-  remove: async (key) => localStorage.removeItem(key),
+  get: (key) => Promise.resolve().then(() => localStorage.getItem(key)),
+  set: (key, value) => Promise.resolve().then(() => localStorage.setItem(key, value)),
+  remove: (key) => Promise.resolve().then(() => localStorage.removeItem(key)),
 };

@@ -5,10 +5,11 @@ import type * as Phone from './share';
 
 const DOWNLOAD_START_MS = 60_000;
 
-export const shareFile: typeof Phone.shareFile = async (name, content, type) => {
+export const shareFile: typeof Phone.shareFile = (name, content, type) => {
   const href = URL.createObjectURL(new Blob([content], { type }));
   Object.assign(document.createElement('a'), { href, download: withoutMarks(name) }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
+  return Promise.resolve();
 };
 
 export const shareText: typeof Phone.shareText = async (text) => {

@@ -41,7 +41,7 @@ export function watchConnection() {
   NetInfo.configure({
     reachabilityUrl: `${serverAddress()}/api${systemApi.health.path}`,
     reachabilityMethod: 'GET',
-    reachabilityTest: async (response) => response.ok,
+    reachabilityTest: (response) => Promise.resolve(response.ok),
     useNativeReachability: false,
   });
   NetInfo.addEventListener(checkConnection);

@@ -14,9 +14,9 @@ export type HtmlPart = Html | string | number | false | null | undefined | reado
 
 function toMarkup(part: HtmlPart): string {
   if (part instanceof Html) return part.markup;
-  if (Array.isArray(part)) return part.map(toMarkup).join('');
-  if (part === false) return '';
-  return String(part ?? '').replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`);
+  if (!part && part !== 0) return '';
+  if (typeof part === 'object') return part.map(toMarkup).join('');
+  return String(part).replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`);
 }
 
 /** Escapes every value put into it, so that users' text stays text. */

@@ -31,5 +31,5 @@ export const usePreferences = create<Preferences>()(
 
 export const serverAddress = (): string =>
   usePreferences.getState().serverAddress ||
-  Constants.expoConfig?.extra?.serverAddress ||
+  (Constants.expoConfig?.extra?.serverAddress as string | undefined) ||
   nearestServer();

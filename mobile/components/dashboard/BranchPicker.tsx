@@ -29,7 +29,7 @@ export function BranchPicker() {
     <DropDownPicker
       items={items}
       value={selectedId}
-      setValue={(next) => choose(next(selectedId))}
+      setValue={(next) => choose(next(selectedId) as string)}
       open={open}
       setOpen={setOpen}
       listMode="SCROLLVIEW"

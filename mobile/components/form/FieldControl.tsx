@@ -11,6 +11,7 @@ import {
   SwitchRow,
   type InputProps,
 } from '../ui';
+import { asText } from './body';
 import { BranchField, ChoiceField, MultiField } from './ChoiceField';
 import { LinesEditor, type ItemLine } from './LinesEditor';
 import { RecordField } from './RecordField';
@@ -45,7 +46,7 @@ function Control({ form, field }: FieldControlProps) {
   const value = ownValue ?? form.shownValue(field.name);
   const errorAt = (path: string) => form.errors[`${field.name}.${path}`];
   const shared = { label: field.label, invalid: field.name in form.errors, onChange };
-  const text = String(value ?? '');
+  const text = asText(value);
   const next = form.fields[form.fields.indexOf(field) + 1];
 
   switch (field.type) {

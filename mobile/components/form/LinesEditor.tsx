@@ -11,6 +11,7 @@ import { call } from '@/services/api';
 import { pickRecord } from '../overlays';
 import { scanMany } from '../scanner';
 import { Actions, Column } from '../ui';
+import { asText } from './body';
 import { LineRow } from './LineRow';
 
 type LineItem = Pick<StockedItem, 'id' | 'name'> & Partial<StockedItem>;
@@ -114,7 +115,7 @@ export function LinesEditor({
           cells={columns.map(({ name, label }) => ({
             name,
             label,
-            text: String(line[name] ?? ''),
+            text: asText(line[name]),
             error: errorAt?.(`${index}.${name}`),
           }))}
           onEdit={edit}

@@ -6,6 +6,9 @@ import type { Field, Values } from './types';
 export const isBlank = (value: unknown) =>
   value === undefined || value === null || (typeof value === 'string' && !value.trim());
 
+export const asText = (value: unknown) =>
+  typeof value === 'string' || typeof value === 'number' ? String(value) : '';
+
 const isLocal = (name: string) => name.startsWith('_');
 
 export const accepts = (schema: z.ZodType, name: string, value: unknown) =>

@@ -142,7 +142,7 @@ export function useSchemaForm<Schema extends z.ZodType>(
     shownValue: (name) => values[name] ?? typed[name],
     focus: setFocus,
     submit: submitOnce,
-    set: (name, value) => setValue(name as string, value),
+    set: (name, value) => setValue(name, value),
     reset() {
       setRefusal(undefined);
       reset(options.initial ?? {});

@@ -107,7 +107,7 @@ export function ListScreen<E extends ListEndpoint>(props: ListScreenProps<E>) {
     };
     return (
       <Rows>
-        <Row {...(drawn as RowProps)} {...inPane} />
+        <Row {...drawn} {...inPane} />
       </Rows>
     );
   }

@@ -41,7 +41,7 @@ export function Fact({ label, value, tone, strong }: FactProps) {
 
 /** A card of labels beside their values. A fact without a value is left out. */
 export function Facts({ facts }: { facts: (FactProps | false | null | undefined)[] }) {
-  const known = facts.filter((fact) => !!fact).filter(({ value }) => value || value === 0);
+  const known = facts.filter((fact) => !!fact).filter(({ value }) => Boolean(value) || value === 0);
   if (known.length === 0) return null;
   return (
     <Card>

@@ -24,7 +24,7 @@ export function Input({ label, invalid, small, style, contentStyle, ref, ...rest
       placeholderTextColor={colors.muted}
       keyboardAppearance="light"
       {...rest}
-      ref={ref as TextInputProps['ref'] & Ref<never>}
+      ref={ref}
       style={[!rest.multiline && { height: small ? sizes.touch : sizes.control }, style]}
       contentStyle={[
         styles.content,

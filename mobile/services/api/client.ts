@@ -130,7 +130,7 @@ export type ApiClient = ReturnType<typeof createApiClient>;
 
 export function memoryVault(tokens: Tokens | null): TokenVault {
   return {
-    read: async () => tokens,
-    write: async (next) => void (tokens = next),
+    read: () => Promise.resolve(tokens),
+    write: (next) => Promise.resolve(void (tokens = next)),
   };
 }
