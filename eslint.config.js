@@ -7,7 +7,10 @@ import ts from 'typescript-eslint';
 const TESTS = ['**/tests/**', 'e2e/**'];
 
 const workspace = (name) => `^(@erp/|(\\.\\./)+)${name}/`;
-const noTests = { regex: '(^|/)(tests|e2e|bench)/', message: 'Production code imports no tests.' };
+const noTests = {
+  regex: '(^|/)(tests|e2e|bench|demo)/',
+  message: 'Production code imports no tests or demo.',
+};
 const noServer = {
   regex: workspace('server'),
   message: 'Share code with the server through core.',

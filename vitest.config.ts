@@ -5,7 +5,9 @@ export default defineConfig(({ mode }) => ({
   test: {
     // The trial of the installs needs the npm registry, so it runs only when asked for.
     include: [
-      mode === 'installs' ? 'server/tests/installs.trial.ts' : '{core,server}/tests/**/*.test.ts',
+      mode === 'installs'
+        ? 'server/tests/installs.trial.ts'
+        : '{core,server,demo}/tests/**/*.test.ts',
     ],
     globalSetup: 'server/tests/support/build.ts',
     // Generous, since tests assert no timings and share their cores with other suites.

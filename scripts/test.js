@@ -34,7 +34,10 @@ const steps = [
     cwd: 'mobile',
   },
   { name: 'screens', command: `jest --maxWorkers ${workers}`, cwd: 'mobile' },
-  { name: 'types', command: 'tsc -p core && tsc -p server && tsc -p bench && tsc -p mobile' },
+  {
+    name: 'types',
+    command: 'tsc -p core && tsc -p server && tsc -p bench && tsc -p demo && tsc -p mobile',
+  },
   { name: 'format', command: 'prettier --check --log-level warn .' },
 ];
 

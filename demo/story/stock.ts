@@ -1,0 +1,78 @@
+import { alertsApi } from '@erp/core/api/alerts';
+import { ordersApi } from '@erp/core/api/orders';
+import { reconciliationsApi } from '@erp/core/api/reconciliations';
+import { stockApi } from '@erp/core/api/stock';
+import { branchNames, type BranchName } from '../people';
+import type { Day, Events, Firm } from './firm';
+import type { Good } from './goods';
+import { named, on } from './lists';
+import { OWN_MAKE, RAW } from './range';
+
+/** What the last two deliveries leave out, so that today has alerts. */
+const scarce: Record<BranchName, string[]> = {
+  'Market Street': ['Olive oil 750 ml', 'Halloumi 225 g', 'Medjool dates 500 g', 'Tahini 400 g'],
+  Harbour: ['Espresso beans 1 kg', 'Orange juice 1 L'],
+  Hillside: ['Free-range eggs, 12', 'Greek yoghurt 500 g'],
+};
+const SCARCE_DAYS = 14;
+
+/** The lines that fill a branch's shelves, in whole packs. */
+export function refill(goods: Good[], branch: BranchName) {
+  return goods.flatMap((good) => {
+    const qty = Math.floor((good.targetLevel - good.stock[branch]) / 6) * 6;
+    if (qty <= 0) return [];
+    good.stock[branch] += qty;
+    return { itemId: good.id, qty };
+  });
+}
+
+export async function takeDeliveries(firm: Firm, { ago }: Day, paidFrom: 'opening' | 'suppliers') {
+  for (const branch of branchNames) {
+    const bought = firm.goods
+      .filter(({ category }) => category !== RAW && category !== OWN_MAKE)
+      .filter(({ name }) => ago >= SCARCE_DAYS || !scarce[branch].includes(name));
+    const lines = refill(bought, branch);
+    if (lines.length === 0) continue;
+    await firm.as.storekeeper(stockApi.receive, {
+      body: { branchId: firm.branches[branch], lines, paidFrom },
+    });
+  }
+}
+
+export function stockEvents({ as: { storekeeper }, branches, goods }: Firm): Events {
+  async function count(branch: BranchName, category: string, reason: 'damage' | 'shortage') {
+    const branchId = branches[branch];
+    const levels = await storekeeper(stockApi.levels, { query: { branchId, limit: 500 } });
+    const lines = levels.items.flatMap(({ itemId, qty }, index) => {
+      const good = goods.find(({ id }) => id === itemId);
+      if (good?.category !== category) return [];
+      const lost = Math.min(index % 3, good.stock[branch]);
+      good.stock[branch] -= lost;
+      return { itemId, systemQty: qty, countedQty: Number(qty) - lost, reason };
+    });
+    await storekeeper(reconciliationsApi.create, {
+      body: { branchId, lines, note: `${category} shelves` },
+    });
+  }
+
+  function draftOrder(branch: BranchName, name: string) {
+    const { id: itemId, supplier, targetLevel: qty } = named(goods, name);
+    return storekeeper(ordersApi.create, {
+      body: { branchId: branches[branch], supplier, lines: [{ itemId, qty }] },
+    });
+  }
+
+  return {
+    45: () => count('Harbour', 'Drinks', 'shortage'),
+    12: () => count('Market Street', 'Dairy', 'damage'),
+    1: async () =>
+      storekeeper(ordersApi.place, on(await draftOrder('Harbour', 'Espresso beans 1 kg'))),
+    async 0() {
+      await draftOrder('Hillside', 'Free-range eggs, 12');
+      const query = { itemId: named(goods, 'Halloumi 225 g').id, active: true };
+      for (const alert of (await storekeeper(alertsApi.list, { query })).items) {
+        await storekeeper(alertsApi.acknowledge, on(alert));
+      }
+    },
+  };
+}
