@@ -3,7 +3,7 @@ import type { AlertQuery, ShortageQuery } from '@erp/core/schemas/alerts';
 import { count, eq, getTableColumns, gte, not, or, sql } from 'drizzle-orm';
 import { alertEvents, alerts, items, stockLevels } from '../../db/schema';
 import { notFound } from '../../failure';
-import { atLevel, levelInForce } from '../outlook/positions';
+import { itemOf, levelInForce, levelsOfItem } from '../outlook/positions';
 import { inBranches, requireBranch } from '../shared/access';
 import type { BusinessContext, Context } from '../shared/context';
 import { listPage } from '../shared/paging';
@@ -21,8 +21,8 @@ export const selectAlerts = (ctx: BusinessContext) =>
       reorderLevel: levelInForce,
     })
     .from(alerts)
-    .innerJoin(stockLevels, own(ctx, stockLevels, atLevel(alerts)))
-    .innerJoin(items, own(ctx, items, eq(items.id, alerts.itemId)));
+    .crossJoinLateral(itemOf(ctx, alerts.itemId))
+    .crossJoinLateral(levelsOfItem(ctx, eq(stockLevels.branchId, alerts.branchId)));
 
 export function listAlerts(ctx: Context, query: AlertQuery) {
   const { active } = query;

@@ -4,13 +4,12 @@ import { demandWhileStocked, type StockDay } from '@erp/core/rules/stock-days';
 import { or, type SQL } from 'drizzle-orm';
 import { forecasts, items, stockLevels } from '../../db/schema';
 import type { BusinessContext, Premises, Step } from '../shared/context';
-import { anyOf, own } from '../shared/rows';
 import { loadHistories } from './history';
 import { isStale, keyOfPlace, selectPositions, type PositionRow } from './positions';
 
 const MOVES_A_STEP = 4000;
 /** What a level costs to forecast before any of its moves are counted. */
-const LEVEL_IN_MOVES = 16;
+const LEVEL_IN_MOVES = 32;
 
 export function forecastFrom(ctx: Premises, days: readonly StockDay[], leadTimeDays: number) {
   // Today is not over, and would pass for a slow day.
@@ -65,8 +64,8 @@ interface Selection {
 /** Some items' positions in name order, with forecasts that hold now. */
 export async function freshPositions(step: Step, { itemIds, among, having }: Selection) {
   const read = (ctx: BusinessContext, condition?: SQL) =>
-    selectPositions(ctx)
-      .where(own(ctx, stockLevels, anyOf(items.id, itemIds), among, condition))
+    selectPositions(ctx, itemIds, among)
+      .where(condition)
       .orderBy(items.searchText, items.id, stockLevels.branchId);
 
   const rows = await step(async (ctx) => read(ctx, having && or(having, isStale(ctx))));

@@ -1,15 +1,12 @@
 import { coverOf, LOOK_AHEAD_DAYS } from '@erp/core/rules/low-stock';
 import type { Place } from '@erp/core/schemas/outlook';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { forecasts, items, stockLevels } from '../../db/schema';
 import type { BusinessContext } from '../shared/context';
 import { own } from '../shared/rows';
 
 export const keyOfPlace = ({ itemId, branchId }: Place) => itemId + branchId;
-
-export const atLevel = (table: { itemId: PgColumn; branchId: PgColumn }) =>
-  and(eq(table.itemId, stockLevels.itemId), eq(table.branchId, stockLevels.branchId));
 
 export const isStocked = and(eq(items.tracked, true), eq(items.archived, false));
 
@@ -57,13 +54,47 @@ export const positionColumns = (ctx: BusinessContext) => ({
   stale: isStale(ctx),
 });
 
+// These stand in for their tables in lateral joins. The limit keeps each one a look-up by key: a
+// plain join turns quadratic while a table fills faster than the planner's figures follow.
+export const itemOf = (ctx: BusinessContext, itemId: PgColumn | SQL) =>
+  ctx.db
+    .select()
+    .from(items)
+    .where(own(ctx, items, eq(items.id, itemId)))
+    .limit(1)
+    .as('items');
+
+export const levelsOfItem = (ctx: BusinessContext, among?: SQL) =>
+  ctx.db
+    .select()
+    .from(stockLevels)
+    .where(own(ctx, stockLevels, eq(stockLevels.itemId, items.id), among))
+    .limit(ctx.branches.length)
+    .as('stock_levels');
+
+export const forecastOfLevel = (ctx: BusinessContext) =>
+  ctx.db
+    .select()
+    .from(forecasts)
+    .where(
+      own(
+        ctx,
+        forecasts,
+        eq(forecasts.itemId, items.id),
+        eq(forecasts.branchId, stockLevels.branchId),
+      ),
+    )
+    .limit(1)
+    .as('forecasts');
+
 /** Levels with their items' terms and their last forecasts, which may be stale. */
-export const selectPositions = (ctx: BusinessContext) =>
+export const selectPositions = (ctx: BusinessContext, itemIds: readonly string[], among?: SQL) =>
   ctx.db
     .select(positionColumns(ctx))
-    .from(stockLevels)
-    .innerJoin(items, own(ctx, items, eq(items.id, stockLevels.itemId)))
-    .leftJoin(forecasts, own(ctx, forecasts, atLevel(forecasts)));
+    .from(sql`unnest(${sql.param(itemIds)}::uuid[]) as wanted(id)`)
+    .crossJoinLateral(itemOf(ctx, sql`wanted.id`))
+    .crossJoinLateral(levelsOfItem(ctx, among))
+    .leftJoinLateral(forecastOfLevel(ctx), sql`true`);
 
 export type PositionRow = Awaited<ReturnType<typeof selectPositions>>[number];
 

@@ -6,7 +6,7 @@ import { listPage, mapPage } from '../shared/paging';
 import { own } from '../shared/rows';
 import { isStocked } from './positions';
 
-const LEVELS_A_STEP = { read: 2000, write: 500 };
+const LEVELS_A_STEP = { read: 1500, write: 500 };
 
 /** How many items, with their levels in every branch, one short step can take. */
 export const itemsAStep = ({ branches }: Premises, work: keyof typeof LEVELS_A_STEP) =>
