@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { hireTeam } from '../server/tests/support/review-team';
 import { choose, expect, field, fill, press, row, shown, tab, test } from './support';
+import { unlock } from './support/salary-lock';
 
 const scale = (page, name) => page.getByRole('radiogroup', { name }).getByRole('radio');
 const inDialog = (page) => page.getByRole('dialog').last();
@@ -83,7 +84,11 @@ test('a cycle runs through HR, manager and employee to a raise on the payslip', 
 
   await team.hr.post('/payroll/2030-04/draft');
   await team.hr.post('/payroll/2030-04/approve');
-  expect(await team.cashier.all('/me/payslips')).toMatchObject([{ net: '3150.00' }]);
+  await employee.goto('/my-pay');
+  await unlock(employee);
+  await row(employee, 'April 2030').click();
+  await expect(shown(employee, 'Net pay')).toBeVisible();
+  await expect(shown(employee, '$3,150.00')).toBeVisible();
 });
 
 test('a draft outlasts a lost connection, and another writer is never overwritten unseen', async ({
