@@ -1,4 +1,5 @@
 import type { Actor } from '@erp/core/schemas/members';
+import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/tokens';
 import { useMembership } from '@/hooks';
@@ -6,6 +7,7 @@ import { useText } from '@/i18n';
 import { dotted } from '@/i18n/format';
 import { pinText } from '@/i18n/pin';
 import { roleLabel } from '@/i18n/roles';
+import { pause } from '@/services/pause';
 import { hasPin } from '@/services/pins';
 import { activateUser, useSessions } from '@/services/sessions';
 import { membersOnDevice } from '@/services/till/device';
@@ -17,6 +19,13 @@ async function takeOver(member: Actor) {
   if (!(await hasPin(member.userId)))
     return inform({ title: member.name, text: pinText.t('noPin') });
   if (await askPin(member)) activateUser(member.userId);
+}
+
+async function handTillTo(member: Actor) {
+  await takeOver(member);
+  // Another member's screens start afresh at Home, which has to be there before it can be left.
+  await pause(0);
+  if (member.permissions.includes('pos.sell')) router.navigate('/pos');
 }
 
 function SellerSwitch({ onClose }: { onClose: () => void }) {
@@ -42,7 +51,7 @@ function SellerSwitch({ onClose }: { onClose: () => void }) {
             icon="account-outline"
             title={other.name}
             subtitle={roleLabel(other.roleName)}
-            onPress={leaving(() => takeOver(other))}
+            onPress={leaving(() => handTillTo(other))}
           />
         ))}
         <Row

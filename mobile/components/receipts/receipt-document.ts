@@ -16,6 +16,19 @@ const ROLL = { fixedMm: 58, rowMm: 5.9, letterMm: 1.9, marginsMm: 10 };
 const inBoth: ReceiptSetting['t'] = (key) =>
   `${receiptsText.in.en(key)} / \u2067${receiptsText.in.ar(key)}\u2069`;
 
+const wrapLabelsNotFigures = html`<style>
+  th,
+  th.number {
+    white-space: normal;
+    overflow-wrap: normal;
+  }
+  .fact bdi {
+    flex-shrink: 0;
+    max-width: 66%;
+    text-align: end;
+  }
+</style>`;
+
 const facts = (rows: ReceiptWords['facts']) =>
   rows.map(
     ({ label, value, strong }) =>
@@ -94,7 +107,8 @@ export function receiptDocument(
     language,
     roll,
     sheet: roll ? { width: paper, height: rollLength(words, business, paper) } : A4,
-    body: html`<div style="${!roll && 'width: 50%'}">${facts(words.facts)}</div>
+    body: html`${wrapLabelsNotFigures}
+      <div style="${!roll && 'width: 50%'}">${facts(words.facts)}</div>
       ${roll ? [rule, linesOnRoll(words), rule] : linesOnPage(words, t)}
       <div style="${half}">
         ${facts(words.totals)} ${rule} ${facts(words.payments)}

@@ -6,6 +6,8 @@ import { pause } from '@/services/pause';
 import type * as Phone from './Camera';
 
 const FRAME_GAP_MS = 80;
+/** Bright surroundings drown a dim label, so the middle of a frame is also read alone. */
+const SHARES_OF_FRAME = [1, 0.7, 0.4];
 
 // expo-camera reads only QR codes in a browser, and both it and ZXing default to a CDN.
 prepareZXingModule({ overrides: { locateFile: () => Asset.fromModule(decoder).uri } });
@@ -16,18 +18,29 @@ const openCamera = async () =>
     video: { facingMode: 'environment', width: { ideal: 1280 } },
   });
 
+async function readFrame(detector: BarcodeDetector, video: HTMLVideoElement) {
+  for (const share of SHARES_OF_FRAME) {
+    const [width, height] = [video.videoWidth * share, video.videoHeight * share];
+    const [x, y] = [(video.videoWidth - width) / 2, (video.videoHeight - height) / 2];
+    const middle = await createImageBitmap(video, x, y, width, height);
+    const found = await detector.detect(middle).finally(() => middle.close());
+    if (found.length > 0) return found;
+  }
+  return [];
+}
+
 async function readFrames(
   video: HTMLVideoElement,
   stream: MediaStream,
   onRead: (code: string) => void,
 ) {
   const detector = new BarcodeDetector({
-    formats: ['ean_13', 'ean_8', 'upc_a', 'upc_e', 'code_128', 'code_39', 'itf', 'qr_code'],
+    formats: ['ean_13', 'ean_8', 'upc_a', 'upc_e', 'code_128', 'code_39', 'itf_14', 'qr_code'],
   });
   video.srcObject = stream;
   await video.play();
   while (stream.active) {
-    const found = await detector.detect(video);
+    const found = await readFrame(detector, video);
     if (stream.active) for (const { rawValue } of found) onRead(rawValue);
     await pause(FRAME_GAP_MS);
   }

@@ -41,7 +41,9 @@ export const ItemTile = memo(function ItemTile({
   }
   return (
     <Touch aria-label={label} onPress={add} style={[styles.tile, !!inCart && styles.chosen]}>
-      <View style={[styles.face, { backgroundColor: tintOf(shade) }]}>
+      <View
+        style={[styles.face, !!item.photoUrl && styles.tall, { backgroundColor: tintOf(shade) }]}
+      >
         {!!item.photoUrl && (
           <Image
             source={serverAddress() + item.photoUrl}
@@ -90,6 +92,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.card,
     overflow: 'hidden',
   },
+  tall: { minHeight: 116 },
   name: { paddingHorizontal: space.sm, paddingVertical: space.xs },
   overPhoto: { backgroundColor: `${colors.card}E0` },
   tight: { lineHeight: 18 },
