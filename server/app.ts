@@ -13,6 +13,7 @@ import type { Services } from './services';
 
 const verbs = { GET: 'get', POST: 'post', PUT: 'put', PATCH: 'patch', DELETE: 'delete' } as const;
 const compress = compression({ threshold: '16kb', level: 3 });
+const areaOf = ({ path }: { path: string }) => path.split('/')[1];
 
 function apiRouter(services: Services): Router {
   const router = Router();
@@ -24,14 +25,22 @@ function apiRouter(services: Services): Router {
   router.get('/openapi.json', compress, (_request, response) => {
     response.json((document ??= openApiDocument(routes.map(({ endpoint }) => endpoint))));
   });
+  // Express tries routes in turn, so each first segment has a short list of its own.
+  const areas = new Map<string | undefined, Router>();
   for (const { endpoint, serve } of routes) {
+    const area = areas.get(areaOf(endpoint)) ?? Router();
+    areas.set(areaOf(endpoint), area);
     const first = endpoint.method === 'GET' ? [compress] : [];
-    router[verbs[endpoint.method]](endpoint.path, ...first, async (request, response) => {
+    area[verbs[endpoint.method]](endpoint.path, ...first, async (request, response) => {
       response.setHeader('Cache-Control', 'no-store');
       const reply = await serve(services, { request, response });
       if (!endpoint.produces) response.json(reply);
     });
   }
+  router.use((request, response, next) => {
+    const area = areas.get(areaOf(request));
+    return area ? area(request, response, next) : next();
+  });
   return router.use(() => {
     throw notFound('Route');
   });

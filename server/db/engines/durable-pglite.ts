@@ -33,6 +33,7 @@ export const startParams = (...settings: string[]) => [
 const SETTINGS = [
   'fsync=on',
   'wal_sync_method=fsync', // Emscripten's fdatasync, which PostgreSQL would choose, does nothing.
+  'default_statistics_target=10', // A small sample, since tills wait while a table is analyzed.
   'shared_buffers=32MB', // The operating system caches the rest.
 ];
 

@@ -1,5 +1,6 @@
 import { dec, sum, ZERO } from '@erp/core/money';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, sql } from 'drizzle-orm';
+import { MAX, NIL } from 'uuid';
 import { prepared } from '../../db/connection';
 import { items, stockLevels } from '../../db/schema';
 import type { RowOf } from '../../db/stage';
@@ -19,40 +20,63 @@ export const lockStock = (tx: Transaction, branchIds: readonly string[]) =>
   );
 
 const { businessId: _businessId, ...levelColumns } = getTableColumns(stockLevels);
+const { id, name, price, priceAtTill, cost, taxRate, reorderLevel, tracked, archived } = items;
+const itemColumns = {
+  id,
+  name,
+  price,
+  priceAtTill,
+  cost,
+  taxRate,
+  reorderLevel,
+  tracked,
+  archived,
+};
 
-const itemsWithLevels = prepared((db) =>
-  db
-    .select({
-      item: {
-        id: items.id,
-        name: items.name,
-        price: items.price,
-        priceAtTill: items.priceAtTill,
-        cost: items.cost,
-        taxRate: items.taxRate,
-        reorderLevel: items.reorderLevel,
-        tracked: items.tracked,
-        archived: items.archived,
-      },
-      level: levelColumns,
-    })
-    .from(
-      sql`unnest(${sql.placeholder('itemIds')}::uuid[], ${sql.placeholder('branchIds')}::uuid[]) as wanted(item, branch)`,
-    )
-    .innerJoin(
-      items,
-      and(eq(items.businessId, sql.placeholder('businessId')), eq(items.id, sql`wanted.item`)),
-    )
-    .leftJoin(
-      stockLevels,
+/** The same fields, read from a subquery that selects them. */
+const through = <Fields extends object, Query extends Record<keyof Fields, unknown>>(
+  query: Query,
+  fields: Fields,
+) =>
+  Object.fromEntries(Object.keys(fields).map((key) => [key, query[key as keyof Fields]])) as Pick<
+    Query,
+    keyof Fields
+  >;
+
+// Written so that one plan, a look-up by key for each line, serves whatever the statistics say: the
+// lists' lengths are hidden in subqueries, and an ORDER BY keeps a lateral join from being merged.
+const itemsWithLevels = prepared((db) => {
+  const businessId = sql.placeholder('businessId');
+  const list = (parameter: string) => sql`(select ${sql.placeholder(parameter)}::uuid[])`;
+  const item = db
+    .select(itemColumns)
+    .from(items)
+    .where(and(eq(items.businessId, businessId), eq(items.id, sql`wanted.item`)))
+    .orderBy(items.id)
+    .as('item');
+  const level = db
+    .select(levelColumns)
+    .from(stockLevels)
+    .where(
       and(
-        eq(stockLevels.businessId, items.businessId),
-        eq(stockLevels.itemId, items.id),
-        sql`(${stockLevels.branchId} = wanted.branch) is not false`,
+        eq(stockLevels.businessId, businessId),
+        eq(stockLevels.itemId, sql`wanted.item`),
+        between(
+          stockLevels.branchId,
+          sql`coalesce(wanted.branch, ${NIL})`,
+          sql`coalesce(wanted.branch, ${MAX})`,
+        ),
       ),
     )
-    .prepare('items_with_levels'),
-);
+    .orderBy(stockLevels.branchId)
+    .as('level');
+  return db
+    .select({ item: through(item, itemColumns), level: through(level, levelColumns) })
+    .from(sql`unnest(${list('itemIds')}, ${list('branchIds')}) as wanted(item, branch)`)
+    .crossJoinLateral(item)
+    .leftJoinLateral(level, sql`true`)
+    .prepare('items_with_levels');
+});
 
 type ItemRow = Awaited<ReturnType<ReturnType<typeof itemsWithLevels>['execute']>>[number]['item'];
 export type HeldLevel = RowOf<typeof stockLevels>;
