@@ -74,7 +74,7 @@ test('business details are saved in Arabic, right to left', async ({ open, shop 
   await tab(page, 'العربية').click();
   await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
   await row(page, 'بيانات المنشأة').first().click();
-  await page.getByRole('switch', { name: 'الأسعار شاملة الضريبة' }).click();
+  await page.getByRole('switch', { name: 'الأسعار شاملة الضريبة' }).press('Space');
   await fill(page, { 'اسم المنشأة': '', 'عدد الأيام قبل الاستحقاق': '٧' });
   await press(page, 'حفظ');
   await expect(shown(page, 'هذا الحقل مطلوب')).toBeVisible();

@@ -19,6 +19,4 @@ module.exports = {
   globalSetup: '<rootDir>/tests/support/start-server.js',
   globalTeardown: '<rootDir>/tests/support/stop-server.js',
   testTimeout: 300_000,
-  // The app's timers, such as its checks of the connection, never end by themselves.
-  forceExit: true,
 };

@@ -19,6 +19,9 @@ export interface DateInputProps {
   clearable?: boolean;
 }
 
+const nearestAllowed = (day: string, min = day, max = day) =>
+  day < min ? min : day > max ? max : day;
+
 export function DateInput({
   label,
   value,
@@ -31,7 +34,7 @@ export function DateInput({
   const format = useFormat();
   const language = useLanguage();
   const [calendarShown, showCalendar] = useState(false);
-  const shownDay = value || min || format.today();
+  const shownDay = nearestAllowed(value || format.today(), min, max);
   const calendar = {
     value: parseISO(shownDay),
     minimumDate: min ? parseISO(min) : undefined,

@@ -1,3 +1,5 @@
+import type { Role } from 'react-native';
+
 export interface KeyPress {
   /** As a browser names it: `a`, `Enter`, `F9`. */
   key: string;
@@ -11,3 +13,6 @@ export interface KeyPress {
  * tells an app of no keys outside its fields.
  */
 export const useKeys: (hear: (press: KeyPress) => boolean | void) => void = () => {};
+
+/** The props that make a control answer Space in a browser, as only a button does by itself. */
+export const pressOnSpace: (role: Role | undefined, press: () => void) => object = () => ({});

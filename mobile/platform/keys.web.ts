@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, type KeyboardEvent as KeyEvent } from 'react';
 import type * as Phone from './keys';
 
 function placeOf(target: EventTarget | null): Phone.KeyPress['on'] {
@@ -24,3 +24,11 @@ export const useKeys: typeof Phone.useKeys = (hear) => {
     return () => removeEventListener('keydown', onKeyDown, true);
   }, []);
 };
+
+export const pressOnSpace: typeof Phone.pressOnSpace = (role = 'button', press) => ({
+  onKeyDown(event: KeyEvent) {
+    if (role === 'button' || event.key !== ' ' || event.target !== event.currentTarget) return;
+    event.preventDefault();
+    if (!event.repeat) press();
+  },
+});

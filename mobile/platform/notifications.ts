@@ -1,7 +1,7 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
-import { AppState } from 'react-native';
+import { AppState, LogBox } from 'react-native';
 import { inboxText } from '@/i18n/inbox';
 
 export type Tapped = { memberId: string; link: string; id?: string };
@@ -9,6 +9,9 @@ export type Tapped = { memberId: string; link: string; id?: string };
 const CHANNEL = 'inbox';
 const POLL_TASK = 'poll-inbox';
 const POLL_MINUTES = 15;
+
+// Expo Go complains at every start that it lacks remote push, which the app does not use.
+LogBox.ignoreLogs([/expo-notifications.* Expo Go/]);
 
 Notifications.setNotificationHandler({
   handleNotification: () =>
@@ -29,7 +32,10 @@ const openChannel = () =>
     importance: Notifications.AndroidImportance.HIGH,
   });
 
+let asked = false;
+
 export async function askToNotify() {
+  asked = true;
   await openChannel();
   return (await Notifications.requestPermissionsAsync()).granted;
 }
@@ -40,9 +46,10 @@ export async function showNotification({
   body,
   ...data
 }: Tapped & { title: string; body: string }) {
-  const { status } = await Notifications.getPermissionsAsync();
-  const unasked = status === Notifications.PermissionStatus.UNDETERMINED;
-  await (unasked && AppState.currentState === 'active' ? askToNotify() : openChannel());
+  // Android's `status` is "denied" even before it has asked.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  const mayAsk = !granted && canAskAgain && !asked && AppState.currentState === 'active';
+  await (mayAsk ? askToNotify() : openChannel());
   if (!(await mayNotify())) return;
   await Notifications.scheduleNotificationAsync({
     content: { title, body, data },

@@ -1,17 +1,21 @@
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
-import { layOutDocument, type PrintedDocument } from '@/services/documents';
+import { A4, layOutDocument, PAGE_MARGIN_MM, type PrintedDocument } from '@/services/documents';
 import { shareFile } from './share';
 
-const POINTS_A_MM = 72 / 25.4;
+const points = (millimetres: number) => Math.round((millimetres * 72) / 25.4);
 
-const pageOf = (printed: PrintedDocument) => ({
-  html: layOutDocument(printed),
-  ...(printed.sheet && {
-    width: Math.round(printed.sheet.width * POINTS_A_MM),
-    height: Math.round(printed.sheet.height * POINTS_A_MM),
-  }),
-});
+function pageOf(printed: PrintedDocument) {
+  const { width, height } = printed.sheet ?? A4;
+  const margin = printed.roll ? 0 : points(PAGE_MARGIN_MM);
+  return {
+    html: layOutDocument(printed),
+    width: points(width),
+    height: points(height),
+    // Android takes its margins from the style sheet, and iOS from here.
+    margins: { top: margin, right: margin, bottom: margin, left: margin },
+  };
+}
 
 export async function printDocument(printed: PrintedDocument) {
   await printAsync(pageOf(printed)).catch((error: { code?: string }) => {

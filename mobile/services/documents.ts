@@ -53,8 +53,11 @@ export function htmlTable(columns: Column[], rows: HtmlPart[][], totals: HtmlPar
 export const htmlFacts = (facts: [label: string, value: HtmlPart][]) =>
   html`${facts.map(([label, value]) => toMarkup(value) && html`<div class="fact"><span>${label}</span><bdi>${value}</bdi></div>`)}`;
 
+export const A4 = { width: 210, height: 297 };
+export const PAGE_MARGIN_MM = 14;
+
 const styleSheet = new Html(`<style>
-  @page { margin: 14mm; }
+  @page { margin: ${PAGE_MARGIN_MM}mm; }
   @page roll { margin: 3mm; }
   body { margin: 0; color: ${colors.text}; font: 13px/1.5 system-ui, sans-serif; overflow-wrap: anywhere; }
   header { margin-bottom: 16px; padding-bottom: 10px; border-bottom: 2px solid ${colors.brand}; }
@@ -86,7 +89,7 @@ export interface PrintedDocument {
   body: Html;
   /** A narrow receipt roll in place of a page. */
   roll?: boolean;
-  /** The paper in millimetres; by default the printer's own. */
+  /** The paper in millimetres; by default A4 on a phone, and the printer's own in a browser. */
   sheet?: { width: number; height: number };
 }
 

@@ -1,11 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { Image, KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import mark from '@/assets/mark.png';
 import { Card, Column, Text } from '@/components/ui';
 import { colors, radius, shadows, sizes, space } from '@/constants/tokens';
+import { useKeyboardOverlap } from '@/platform/keyboard';
 
 export function AuthCard({
   title,
@@ -16,6 +17,7 @@ export function AuthCard({
   text: string;
   children: ReactNode;
 }) {
+  const { overlap, onLayout } = useKeyboardOverlap();
   return (
     <LinearGradient
       colors={[colors.brand, colors.brandEnd]}
@@ -24,7 +26,7 @@ export function AuthCard({
       style={styles.fill}
     >
       <StatusBar style="light" />
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <View onLayout={onLayout} style={[styles.fill, { paddingBottom: overlap }]}>
         <SafeAreaView style={styles.fill}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
             <Card style={styles.card}>
@@ -43,7 +45,7 @@ export function AuthCard({
             </Card>
           </ScrollView>
         </SafeAreaView>
-      </KeyboardAvoidingView>
+      </View>
     </LinearGradient>
   );
 }

@@ -17,6 +17,7 @@ import {
 } from '@/hooks';
 import { useText } from '@/i18n';
 import { commonText } from '@/i18n/common';
+import { dismissOnDrag } from '@/platform/keyboard';
 import type { AnyRequest } from '@/services/api/client';
 import {
   Chips,
@@ -177,6 +178,7 @@ export function ListScreen<E extends ListEndpoint>(props: ListScreenProps<E>) {
           }
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode={dismissOnDrag}
           contentContainerStyle={styles.list}
         />
       </Screen>

@@ -1,5 +1,5 @@
 import { use, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '@/constants/tokens';
 import { InViewContext, OnCardContext, PlacementContext } from '@/contexts/placement';
@@ -7,6 +7,7 @@ import { Slot } from '@/contexts/slots';
 import { useCan, useOnline, type Guard } from '@/hooks';
 import { useText } from '@/i18n';
 import { commonText } from '@/i18n/common';
+import { useKeyboardOverlap } from '@/platform/keyboard';
 import { Column, DeadEnd, IconButton, Inline, Notice, Text } from '../ui';
 import { goBack } from './navigation';
 
@@ -50,11 +51,13 @@ export function Screen({
   const placement = use(PlacementContext);
   const inView = use(InViewContext);
   const insets = useSafeAreaInsets();
+  const { overlap, onLayout } = useKeyboardOverlap();
   const online = useOnline();
   const allowed = useCan()(props.access);
   const pull = usePullToRefresh(props.onRefresh);
   const column = !props.fullWidth && styles.column;
   const sides = Math.max(insets.left, insets.right);
+  const paddingBottom = Math.max(insets.bottom, overlap);
 
   const content = scroll ? (
     <ScrollView
@@ -69,11 +72,11 @@ export function Screen({
   );
 
   return (
-    <View style={[styles.page, !!footer && styles.underFooter, { paddingBottom: insets.bottom }]}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.page, { paddingTop: insets.top, paddingHorizontal: sides }]}
-      >
+    <View
+      onLayout={onLayout}
+      style={[styles.page, !!footer && styles.underFooter, { paddingBottom }]}
+    >
+      <View style={[styles.page, { paddingTop: insets.top, paddingHorizontal: sides }]}>
         <Inline gap="xs" style={[styles.header, column, placement === 'pushed' && styles.withBack]}>
           {placement === 'pushed' && (
             <IconButton icon="arrow-left" label={t('back')} onPress={goBack} />
@@ -109,7 +112,7 @@ export function Screen({
             </Column>
           </View>
         )}
-      </KeyboardAvoidingView>
+      </View>
     </View>
   );
 }

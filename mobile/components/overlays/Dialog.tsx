@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, shadows, sizes, space } from '@/constants/tokens';
 import { useWide } from '@/hooks';
+import { useKeyboardOverlap } from '@/platform/keyboard';
 import { Column } from '../ui';
 import { Overlay, OverlayHeader } from './Overlay';
 
@@ -17,12 +18,17 @@ interface DialogProps {
 /** As tall as its content: within reach of the thumb on a phone, centred on a wide window. */
 export function Dialog({ title, onClose, children, footer }: DialogProps) {
   const insets = useSafeAreaInsets();
+  const { overlap, onLayout } = useKeyboardOverlap();
   const wide = useWide();
   return (
     <Overlay onClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.place, wide && styles.centred, { paddingTop: insets.top + space.lg }]}
+      <View
+        onLayout={onLayout}
+        style={[
+          styles.place,
+          wide && styles.centred,
+          { paddingTop: insets.top + space.lg, paddingBottom: overlap },
+        ]}
       >
         <View
           role="dialog"
@@ -31,7 +37,7 @@ export function Dialog({ title, onClose, children, footer }: DialogProps) {
           style={[
             styles.dialog,
             wide && styles.floating,
-            { paddingBottom: insets.bottom + space.lg },
+            { paddingBottom: Math.max(0, insets.bottom - overlap) + space.lg },
           ]}
         >
           <OverlayHeader title={title} onClose={onClose} />
@@ -44,7 +50,7 @@ export function Dialog({ title, onClose, children, footer }: DialogProps) {
             </Column>
           )}
         </View>
-      </KeyboardAvoidingView>
+      </View>
     </Overlay>
   );
 }

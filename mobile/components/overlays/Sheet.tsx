@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, sizes, space } from '@/constants/tokens';
+import { useKeyboardOverlap } from '@/platform/keyboard';
 import { Overlay, OverlayHeader } from './Overlay';
 
 const snapPoints = ['92%'];
@@ -22,9 +23,10 @@ export function Sheet({
   children: ReactNode;
 }) {
   const insets = useSafeAreaInsets();
+  const { overlap, onLayout } = useKeyboardOverlap();
   return (
     <Overlay onClose={onClose}>
-      <View style={styles.place}>
+      <View onLayout={onLayout} style={styles.place}>
         <BottomSheet
           accessible={false}
           accessibilityRole="none"
@@ -44,7 +46,7 @@ export function Sheet({
             role="dialog"
             aria-modal
             aria-label={title}
-            style={{ flex: 1, paddingBottom: insets.bottom }}
+            style={{ flex: 1, paddingBottom: Math.max(insets.bottom, overlap) }}
           >
             <OverlayHeader title={title} onClose={onClose} />
             {children}

@@ -54,7 +54,6 @@ function PickerSheet<Choice>({ title, row, close, choices, ...props }: PickerShe
         ListEmptyComponent={props.whenEmpty}
         onEndReached={props.onEndReached}
         keyboardShouldPersistTaps="handled"
-        automaticallyAdjustKeyboardInsets
       />
     </Sheet>
   );

@@ -2,13 +2,12 @@ import type { Business } from '@erp/core/schemas/business';
 import { currentLanguage } from '@/i18n';
 import { formatFor } from '@/i18n/format';
 import { receiptsText } from '@/i18n/receipts';
-import { html, htmlFacts, htmlTable, type PrintedDocument } from '@/services/documents';
+import { A4, html, htmlFacts, htmlTable, type PrintedDocument } from '@/services/documents';
 import type { ReceiptFormat } from '@/services/preferences';
 import type { Receipt } from '@/services/till/receipt';
 import { referenceCode, spellReference } from './reference-code';
 import { wordReceipt, type ReceiptSetting, type ReceiptWords } from './wording';
 
-const A4 = { width: 210, height: 297 };
 /** Two dots of a thermal printer, so that every bar comes out equally wide. */
 const MODULE_MM = 0.25;
 const ROLL = { fixedMm: 58, rowMm: 5.9, letterMm: 1.9, marginsMm: 10 };

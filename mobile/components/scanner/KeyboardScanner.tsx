@@ -23,7 +23,8 @@ export function KeyboardScanner({ listening, onCode }: KeyboardScannerProps) {
   return (
     <TextInput
       ref={input}
-      aria-hidden
+      accessibilityElementsHidden
+      importantForAccessibility="no"
       testID="keyboard-scanner"
       showSoftInputOnFocus={false}
       autoCapitalize="none"

@@ -45,6 +45,11 @@ export function Counter({ station }: { station: Station }) {
   const docked = !wide && !cartFills;
   const dockedLines = searching ? 0 : window.height < TALL_WINDOW ? 1 : 2;
 
+  function show(next: typeof view) {
+    Keyboard.dismiss();
+    setView(next);
+  }
+
   async function startPaying(byKeyboard = false) {
     Keyboard.dismiss();
     try {
@@ -75,7 +80,7 @@ export function Counter({ station }: { station: Station }) {
               kind={scanning ? 'secondary' : 'primary'}
               icon={scanning ? 'view-grid-outline' : 'barcode-scan'}
               label={t(scanning ? 'tiles' : 'scan')}
-              onPress={() => setView(scanning ? 'tiles' : 'camera')}
+              onPress={() => show(scanning ? 'tiles' : 'camera')}
             />
           }
         >
@@ -115,7 +120,7 @@ export function Counter({ station }: { station: Station }) {
               <IconButton
                 icon={view === 'tiles' ? 'chevron-up' : 'chevron-down'}
                 label={t(view === 'tiles' ? 'showCart' : 'showTiles')}
-                onPress={() => setView(view === 'tiles' ? 'cart' : 'tiles')}
+                onPress={() => show(view === 'tiles' ? 'cart' : 'tiles')}
               />
             )}
           </CartBar>

@@ -106,7 +106,6 @@ function Customers({ close }: { close: () => void }) {
           />
         )}
         keyboardShouldPersistTaps="handled"
-        automaticallyAdjustKeyboardInsets
       />
     </>
   );

@@ -9,6 +9,7 @@ import { useCan, useOnline } from '@/hooks';
 import { useText } from '@/i18n';
 import { commonText } from '@/i18n/common';
 import { tillText } from '@/i18n/till';
+import { dismissOnDrag } from '@/platform/keyboard';
 import { pickOption } from '../overlays';
 import { Chips, Empty, Loading, SelectBox, type ChoiceProps } from '../ui';
 import { ItemTile } from './ItemTile';
@@ -117,6 +118,7 @@ export const ItemTiles = memo(function ItemTiles({ branchId, width, onAdd }: Ite
         numColumns={columns}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={dismissOnDrag}
         contentContainerStyle={styles.grid}
         renderItem={({ item }) => (
           <ItemTile

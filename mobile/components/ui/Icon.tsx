@@ -11,6 +11,9 @@ export function Icon({ name, size = 22, tone }: { name: IconName; size?: number;
   return (
     <MaterialCommunityIcons
       aria-hidden
+      // On a phone, a text ignores `aria-hidden`.
+      accessible={false}
+      importantForAccessibility="no"
       name={name}
       size={size}
       color={useInk(tone)}

@@ -23,6 +23,8 @@ export function Input({ label, invalid, small, style, contentStyle, ref, ...rest
       error={invalid}
       placeholderTextColor={colors.muted}
       keyboardAppearance="light"
+      // Otherwise iOS does not bring a field of several lines above the keyboard.
+      scrollEnabled={!rest.multiline}
       {...rest}
       ref={ref}
       style={[!rest.multiline && { height: small ? sizes.touch : sizes.control }, style]}

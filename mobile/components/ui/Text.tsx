@@ -37,6 +37,7 @@ export function Text({
   return (
     <NativeText
       {...rest}
+      accessibilityLiveRegion={rest['aria-live'] === 'polite' ? 'polite' : undefined}
       style={[
         size,
         {

@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { pressOnSpace } from '@/platform/keys';
 import { toast } from './toast';
 
 /** If it returns a promise, the control is busy until that settles, and a failure is shown. */
@@ -41,6 +42,7 @@ export function Touch({ onPress, style, disabled, ...rest }: TouchProps) {
     <Pressable
       role="button"
       {...rest}
+      {...(!disabled && pressOnSpace(rest.role, run))}
       disabled={disabled}
       onPress={run}
       style={({ pressed }) => [style, pressed && { opacity: 0.65 }, disabled && { opacity: 0.45 }]}

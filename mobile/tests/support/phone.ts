@@ -1,6 +1,12 @@
 // Stand-ins for the parts of a phone that the Expo presets leave out.
 import 'expo-router/testing-library';
 
+// The app's timers, such as its checks of the connection, never end, and must not keep Jest alive.
+for (const name of ['setTimeout', 'setInterval']) {
+  const start = globalThis[name];
+  globalThis[name] = (...timer) => start(...timer).unref();
+}
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -51,10 +57,10 @@ jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({ registerTaskAsync: jest.fn(async () => {}) }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
-  PermissionStatus: {},
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(async () => {}),
   getPermissionsAsync: jest.fn(async () => ({ status: 'granted', granted: true })),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: false })),
   scheduleNotificationAsync: jest.fn(async () => {}),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
