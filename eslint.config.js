@@ -3,6 +3,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import ts from 'typescript-eslint';
+import { phoneRules } from './scripts/lib/phone-rules.js';
 
 const TESTS = ['**/tests/**', 'e2e/**'];
 
@@ -53,6 +54,11 @@ export default defineConfig(
     files: ['mobile/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    ...phoneRules,
+    files: ['{core,mobile}/**/*.{ts,tsx}'],
+    ignores: [...TESTS, '**/*.web.*'],
   },
   layer('core', noServer, noApp, noIo),
   layer('mobile', noServer),

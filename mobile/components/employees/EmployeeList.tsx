@@ -21,7 +21,7 @@ export function EmployeeList() {
       request={{ query: { branchId: selectedId } }}
       actions={
         <>
-          <ImportButton kind="employees" />{' '}
+          <ImportButton kind="employees" />
           <IconButton
             icon="calendar-check-outline"
             label={t('attendance')}
