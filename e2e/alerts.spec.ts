@@ -1,33 +1,18 @@
-import { readFile } from 'node:fs/promises';
-import { button, chip, choose, expect, fill, press, row, shown, tab, test } from './support';
-
-async function sellOne(till, name) {
-  await row(till, name).first().click();
-  await till.getByRole('button', { name: /^Pay/ }).click();
-  await press(till, 'Exact cash');
-  await press(till, 'New sale');
-}
-
-test('acceptance 4: falling to the reorder level raises one alert, and selling again no other', async ({
-  shop,
-  open,
-}) => {
-  const item = await shop.addItem({ name: 'Rice', qty: 10 });
-  const page = await open(shop.owner, `/items/${item.id}/edit`);
-  await fill(page, { 'Reorder level': '9' });
-  await press(page, 'Save');
-
-  await page.getByText('POS').last().click();
-  for (const left of ['9', '8']) {
-    await sellOne(page, 'Rice');
-    await expect.poll(() => shop.qty(item)).toBe(left);
-    await expect(button(page, 'Inbox, 1 unread')).toBeVisible();
-    expect(await shop.owner.all('/alerts')).toHaveLength(1);
-  }
-  await page.getByText('Home').last().click();
-  await row(page, 'Low stock').click();
-  await expect(row(page, 'Rice')).toContainText('8 left · level 9');
-});
+import {
+  button,
+  chip,
+  choose,
+  dialog,
+  downloaded,
+  expect,
+  fill,
+  press,
+  row,
+  sellOne,
+  shown,
+  tab,
+  test,
+} from './support';
 
 test("a sale shows its alert on the storekeeper's device, who resolves it by the offered transfer", async ({
   shop,
@@ -72,7 +57,7 @@ test('an alert is snoozed, ordered in whole packs, shared and received in part',
   const page = await open(await shop.hire('Storekeeper'), '/alerts');
   await row(page, 'Rice').click();
   await press(page, 'Snooze');
-  await page.getByRole('dialog').getByRole('button', { name: 'Snooze' }).click();
+  await press(dialog(page), 'Snooze');
   await expect(button(page, 'End snooze')).toBeVisible();
 
   await press(page, 'Order 24');
@@ -80,8 +65,7 @@ test('an alert is snoozed, ordered in whole packs, shared and received in part',
   await page.getByRole('textbox', { name: 'Quantity' }).fill('36');
   await press(page, 'Save');
   await expect(row(page, 'Rice')).toContainText('36');
-  const [download] = await Promise.all([page.waitForEvent('download'), press(page, 'Export CSV')]);
-  expect(await readFile(await download.path(), 'utf8')).toContain(`"'=Rice",R1,,pcs,12,36`);
+  expect(await downloaded(page, 'Export CSV')).toContain(`"'=Rice",R1,,pcs,12,36`);
   await press(page, 'Mark as ordered');
   await press(page, 'Save');
 

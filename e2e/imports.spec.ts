@@ -1,6 +1,5 @@
-import { readFileSync } from 'node:fs';
 import { fileOf, picture } from '@erp/server/tests/support/files';
-import { button, chip, expect, fill, press, row, shown, test } from './support';
+import { button, chip, dialog, downloaded, expect, fill, press, row, shown, test } from './support';
 
 async function pick(page, label, name, mimeType, content) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, label)]);
@@ -17,7 +16,7 @@ test('a storekeeper maps a column, settles the decimal sign and imports', async 
   await pickTable(page, 'Barang;Price;Stock\nBeras;15.000;8');
 
   await row(page, 'Barang').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Name', exact: true }).click();
+  await press(dialog(page), 'Name');
   await chip(page, 'Comma: 1.250,75').click();
   await expect(button(page, 'Import 1 row')).toBeEnabled();
   expect(await shop.owner.all('/items')).toEqual([]);
@@ -68,6 +67,5 @@ test('a price typed as 1,250 follows the device, and is exported as stored', asy
 
   await page.goto('/export');
   await chip(page, 'CSV').click();
-  const [download] = await Promise.all([page.waitForEvent('download'), press(page, 'Export list')]);
-  expect(readFileSync(await download.path(), 'utf8')).toContain('Diesel,,,1.25,');
+  expect(await downloaded(page, 'Export list')).toContain('Diesel,,,1.25,');
 });

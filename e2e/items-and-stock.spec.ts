@@ -1,8 +1,6 @@
-import { button, chip, expect, field, fill, press, row, shown, test } from './support';
+import { button, chip, dialog, expect, field, fill, press, row, shown, test } from './support';
 
 const level = (page, branch) => page.getByRole('group', { name: branch });
-const inDialog = (page, name) =>
-  page.getByRole('dialog').getByRole('button', { name, exact: true });
 
 async function addLine(page, name, qty) {
   await press(page, 'Add item');
@@ -49,13 +47,13 @@ test('an item is deleted only while unused, and archived otherwise', async ({ op
   const page = await open(shop.owner, '/items', { viewport: { width: 1200, height: 800 } });
   await row(page, 'Typo').click();
   await press(page, 'Delete');
-  await inDialog(page, 'Delete').click();
+  await press(dialog(page), 'Delete');
   await expect(shown(page, '1 result')).toBeVisible();
 
   await row(page, 'Tea').click();
   await press(page, 'Delete');
-  await inDialog(page, 'Delete').click();
-  await inDialog(page, 'Archive').click();
+  await press(dialog(page), 'Delete');
+  await press(dialog(page), 'Archive');
   await expect(button(page, 'Restore')).toBeVisible();
   await chip(page, 'Archived').click();
   await expect(row(page, 'Tea')).toBeVisible();

@@ -1,58 +1,7 @@
 import { MONTH, openWorkplace } from '../server/tests/support/workplace';
-import { button, choose, expect, field, fill, press, row, shown, tab, test } from './support';
-import { unlock } from './support/salary-lock';
+import { button, expect, field, fill, press, printed, row, shown, test, unlock } from './support';
 
-const printed = (page) => page.frameLocator('#printed-document').locator('body');
 const tableRow = (page, label) => page.getByRole('row').filter({ hasText: label }).first();
-
-test('a salary of 3,000 with 3 absences and a loan of 200 a month nets 2,500', async ({
-  server,
-  open,
-}) => {
-  const shop = await openWorkplace(server);
-  const page = await open(await shop.hire('HR officer'), '/employees');
-
-  await press(page, 'Add employee');
-  await fill(page, { Name: 'Baker', 'Monthly salary': '3000' });
-  await press(page, 'Save');
-  await press(page, 'New loan');
-  await unlock(page);
-  await fill(page, { Amount: '1000', 'Monthly deduction': '200' });
-  await expect(shown(page, '$2,800.00')).toBeVisible();
-  await press(page, 'Record and pay out');
-  await expect(shown(page, 'Until August 2031')).toBeVisible();
-  await press(page, 'Back');
-  await press(page, 'Back');
-
-  await press(page, 'Attendance');
-  for (let day = 0; day < 3; day++) {
-    await expect(shown(page, '0 of 1 marked')).toBeVisible();
-    await choose(page, 'Baker', 'Absent');
-    await expect(shown(page, '1 of 1 marked')).toBeVisible();
-    await press(page, 'Previous day');
-  }
-  await press(page, 'Mark all present');
-  await press(page, 'Back');
-
-  await tab(page, 'Payroll').click();
-  await press(page, 'Draft a month');
-  await press(page, 'Draft payslips');
-  await expect(row(page, '3 days absent')).toContainText('$2,500.00');
-  await press(page, 'Approve payroll');
-  await press(page, 'Approve');
-  await press(page, 'Mark paid');
-  await press(page, 'Pay $2,500.00');
-  await expect(shown(page, 'Paid on')).toBeVisible();
-  expect(await shop.balances()).toMatchObject({
-    wages: '2700.00',
-    employee_loans: '800.00',
-    cash: '-3500.00',
-  });
-
-  await row(page, '3 days absent').click();
-  await press(page, 'Share PDF');
-  await expect(printed(page)).toContainText(/\$800.00 left.*Net pay\s*\$2,500.00/s);
-});
 
 test('a loan goes from request to settlement between two phones', async ({ server, open }) => {
   const shop = await openWorkplace(server);

@@ -1,10 +1,21 @@
-import { readFile } from 'node:fs/promises';
 import { hireTeam } from '../server/tests/support/review-team';
-import { choose, expect, field, fill, press, row, shown, tab, test } from './support';
-import { unlock } from './support/salary-lock';
+import {
+  choose,
+  dialog,
+  downloaded,
+  expect,
+  field,
+  fill,
+  press,
+  printed,
+  row,
+  shown,
+  tab,
+  test,
+  unlock,
+} from './support';
 
 const scale = (page, name) => page.getByRole('radiogroup', { name }).getByRole('radio');
-const inDialog = (page) => page.getByRole('dialog').last();
 
 async function rate(page, ratings) {
   for (const [name, rating] of Object.entries(ratings))
@@ -34,7 +45,7 @@ test('a cycle runs through HR, manager and employee to a raise on the payslip', 
   await row(employee, 'Write your self review').click();
   await rate(employee, { 'Customer service': 5 });
   await press(employee, 'Send');
-  await press(inDialog(employee), 'Send');
+  await press(dialog(employee), 'Send');
   await expect(shown(employee, 'You will be told when your review is ready.')).toBeVisible();
 
   const manager = await open(team.manager);
@@ -74,12 +85,11 @@ test('a cycle runs through HR, manager and employee to a raise on the payslip', 
   await expect(shown(manager, 'Thank you')).toBeVisible();
 
   await press(manager, 'Share PDF');
-  const printed = manager.frameLocator('#printed-document').locator('body');
-  await expect(printed).toContainText('4.10');
-  await expect(printed).not.toContainText('May leave');
+  await expect(printed(manager)).toContainText('4.10');
+  await expect(printed(manager)).not.toContainText('May leave');
 
   await press(hr, 'Approve');
-  await press(inDialog(hr), 'Approve');
+  await press(dialog(hr), 'Approve');
   await expect(shown(employee, 'From April 2030')).toBeVisible();
 
   await team.hr.post('/payroll/2030-04/draft');
@@ -136,6 +146,5 @@ test('a quick review is shared, leads to a plan, and is in the export', async ({
 
   await press(page, 'Back');
   await press(page, 'Back');
-  const [download] = await Promise.all([page.waitForEvent('download'), press(page, 'Export CSV')]);
-  expect(await readFile(await download.path(), 'utf8')).toContain('Mona,Shared,2,2.00,,Often late');
+  expect(await downloaded(page, 'Export CSV')).toContain('Mona,Shared,2,2.00,,Often late');
 });

@@ -1,4 +1,4 @@
-import { button, chip, expect, fill, press, row, shown, tab, test } from './support';
+import { button, chip, dialog, expect, fill, press, row, shown, tab, test } from './support';
 
 test('an Owner reads the activity log and signs out a lost device', async ({ shop, open }) => {
   const tea = await shop.addItem({ name: 'Tea' });
@@ -46,7 +46,7 @@ test('deleting the business offers an export, needs its name, counts down and ca
 test('a member deletes their own account', async ({ shop, open }) => {
   const page = await open(await shop.hire('Cashier'), '/settings');
   await row(page, 'Delete my account').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Delete my account' }).click();
+  await press(dialog(page), 'Delete my account');
   await expect(button(page, 'Send code')).toBeVisible();
   expect(await shop.owner.all('/members')).toHaveLength(1);
 });

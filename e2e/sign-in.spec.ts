@@ -1,6 +1,18 @@
 import { someEmail } from '../server/tests/support/shop';
 import { STAND_IN_CODE } from '../server/tests/support/stand-in';
-import { button, choose, expect, field, fill, press, row, shown, tab, test } from './support';
+import {
+  button,
+  choose,
+  dialog,
+  expect,
+  field,
+  fill,
+  press,
+  row,
+  shown,
+  tab,
+  test,
+} from './support';
 
 async function signIn(page, email, code = STAND_IN_CODE) {
   await fill(page, { Email: email });
@@ -57,7 +69,7 @@ test('an invited user is told whose business they joined, and can leave it', asy
   await expect(shown(page, 'You joined Corner Shop')).toBeVisible();
   await expect(shown(page, shop.owner.email)).toBeVisible();
   await press(page, 'Leave');
-  await page.getByRole('dialog').getByRole('button', { name: 'Leave' }).click();
+  await press(dialog(page), 'Leave');
   await expect(heading(page, 'Create business')).toBeVisible();
   expect(await shop.owner.all('/members')).toHaveLength(1);
 });
@@ -87,6 +99,6 @@ test('two tabs outlive an expired token, and sign out together', async ({ open, 
 
   await tab(first, 'Settings').click();
   await press(first, 'Sign out');
-  await first.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await press(dialog(first), 'Sign out');
   for (const page of [first, second]) await expect(button(page, 'Send code')).toBeVisible();
 });

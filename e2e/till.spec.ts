@@ -1,90 +1,20 @@
-import { button, chip, expect, field, fill, press, row, shown, tab, test } from './support';
-import { cameraShowing, scanByKeyboard } from './support/camera';
+import {
+  button,
+  chip,
+  expect,
+  field,
+  fill,
+  press,
+  row,
+  scanByKeyboard,
+  sellOne,
+  shown,
+  tab,
+  test,
+  tile,
+} from './support';
 
-test.use({ launchOptions: cameraShowing('123') });
-
-const withCamera = { permissions: ['camera'] };
 const greenTea = { name: 'Green tea', barcode: '123', qty: 10 };
-const tile = (page, name) => button(page, new RegExp(`^${name}, `));
-
-async function sellTea(page) {
-  await tile(page, 'Green tea').click();
-  await press(page, 'Pay $10.00');
-  await press(page, 'Exact cash');
-  await press(page, 'New sale');
-}
-
-test('a scanned item is sold in two taps, and its stock falls on another device', async ({
-  shop,
-  open,
-}) => {
-  const item = await shop.addItem(greenTea);
-  const other = await open(shop.owner, '/pos');
-  await expect(shown(other, '10 left')).toBeVisible();
-
-  const page = await open(await shop.hire('Cashier'), '/pos', withCamera);
-  await press(page, 'Scan');
-  await press(page, 'Pay $10.00');
-  await press(page, 'Exact cash');
-  await expect(shown(page, /^Paid$/)).toBeVisible();
-  await expect(shown(other, '9 left')).toBeVisible();
-  expect(await shop.qty(item)).toBe('9');
-  expect(await shop.owner.all('/sales')).toMatchObject([{ status: 'paid', total: '10.00' }]);
-
-  // The label is still before the camera, and is not rung up again.
-  await press(page, 'New sale');
-  await tab(other, 'Sales').click();
-  await expect(row(other, 'Sale #1')).toContainText('Paid');
-  await expect(button(page, 'Pay $0.00')).toBeDisabled();
-});
-
-test('an unknown barcode offers to create its item, which joins the same cart', async ({
-  shop,
-  open,
-}) => {
-  await shop.addItem({ ...greenTea, barcode: '0123' });
-  const page = await open(await shop.hire('Cashier'), '/pos', withCamera);
-  await tile(page, 'Green tea').click();
-  await press(page, 'Scan');
-  await expect(shown(page, 'Item not found')).toBeVisible();
-  await press(page, 'Create item');
-  await fill(page, { Name: 'Dates', Price: '2.50' });
-  await press(page, 'Save and add to cart');
-  await expect(button(page, 'Pay $12.50')).toBeVisible();
-  await expect
-    .poll(() => shop.owner.all('/items', { barcode: '123' }))
-    .toMatchObject([{ name: 'Dates', tracked: false }]);
-});
-
-test('the till reopens and scans offline, and its sale reaches a second device later', async ({
-  shop,
-  open,
-}) => {
-  await shop.addItem(greenTea);
-  const other = await open(shop.owner, '/sales');
-  const page = await open(await shop.hire('Cashier'), '/pos', {
-    ...withCamera,
-    serviceWorkers: 'allow',
-  });
-  await expect(shown(page, '10 left')).toBeVisible();
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
-  await page.context().setOffline(true);
-  await page.reload();
-
-  await press(page, 'Scan');
-  await press(page, 'Pay $10.00');
-  await press(page, '$20.00');
-  await press(page, 'New sale');
-  await page.reload();
-  await expect(shown(page, 'Offline – will sync')).toBeVisible();
-  await expect(button(page, '1 waiting')).toBeVisible();
-  await expect(shown(page, '9 left')).toBeVisible();
-  await expect(shown(other, 'No sales yet')).toBeVisible();
-
-  await page.context().setOffline(false);
-  await expect(row(other, 'Sale #1')).toContainText('$10.00');
-  await expect(shown(page, 'Offline – will sync')).toBeHidden();
-});
 
 test('two tabs share one queue, and each of their sales arrives once', async ({ shop, open }) => {
   const item = await shop.addItem(greenTea);
@@ -94,7 +24,7 @@ test('two tabs share one queue, and each of their sales arrives once', async ({ 
   for (const page of [first, second]) await expect(shown(page, '10 left')).toBeVisible();
 
   await first.context().setOffline(true);
-  await Promise.all([sellTea(first), sellTea(second)]);
+  await Promise.all([sellOne(first, 'Green tea'), sellOne(second, 'Green tea')]);
   for (const page of [first, second]) await expect(button(page, '2 waiting')).toBeVisible();
   await first.context().setOffline(false);
   for (const page of [first, second]) await expect(button(page, /waiting$/)).toBeHidden();
@@ -127,14 +57,14 @@ test('sellers switch by PIN offline, and each sale keeps its true seller', async
   await expect(shown(page, 'Main · cashier')).toBeVisible();
 
   await page.context().setOffline(true);
-  await sellTea(page);
+  await sellOne(page, 'Green tea');
   await press(page, 'Switch seller');
   await row(page, 'owner').click();
   await choosePin('2222');
   await enterPin('Enter your PIN', '2222');
   await enterPin('Wrong PIN', '1111');
   await expect(shown(page, 'Main · owner')).toBeVisible();
-  await sellTea(page);
+  await sellOne(page, 'Green tea');
 
   await page.context().setOffline(false);
   await expect

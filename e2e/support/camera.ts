@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import JsBarcode from 'jsbarcode';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { resolve } from 'node:path';
@@ -35,9 +34,4 @@ export function cameraShowing(code: string) {
     '--use-fake-device-for-media-stream',
     `--use-file-for-fake-video-capture=${film}`,
   );
-}
-
-/** Types a code as a keyboard-style scanner does. */
-export async function scanByKeyboard(page: Page, code: string) {
-  await Promise.all([...code, 'Enter'].map((key) => page.keyboard.press(key)));
 }

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 // Screens that others cover stay in the page, so these look by role or at what is visible.
@@ -16,6 +17,18 @@ export const shown = (page: Page, text: Name) =>
   page.getByText(text).filter({ visible: true }).first();
 
 export const press = (page: Page, name: Name) => button(page, name).click();
+
+/** The dialog in front. Every step takes it in place of a page. */
+export const dialog = (page: Page) => page.getByRole('dialog').last();
+
+/** The document last sent to the printer. */
+export const printed = (page: Page) => page.frameLocator('#printed-document').locator('body');
+
+/** Presses a button, and reads the file that it saves. */
+export async function downloaded(page: Page, name: Name) {
+  const [download] = await Promise.all([page.waitForEvent('download'), press(page, name)]);
+  return readFile(await download.path(), 'utf8');
+}
 
 /** Types into fields by their labels. */
 export async function fill(page: Page, values: Record<string, string>) {
