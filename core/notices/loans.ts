@@ -3,7 +3,7 @@ import type { NoticeTexts } from './wording';
 export const loanNotices = {
   loan_requested: {
     en: { title: 'A loan request is waiting', body: '{{name}} asks for {{amount, money}}.' },
-    ar: { title: 'طلب قرض بانتظار قرارك', body: 'طلب من {{name}} بمبلغ {{amount, money}}.' },
+    ar: { title: 'طلب قرض بانتظار قرارك', body: 'طلب من {{name}} بمبلغ {{amount, money}}' },
   },
   loan_offered: {
     en: {
@@ -12,7 +12,7 @@ export const loanNotices = {
     },
     ar: {
       title: 'وصل الرد على طلبك',
-      body: 'عُرض عليك {{amount, money}} بقسط شهري {{instalment, money}}. اقرأ الشروط واقبلها.',
+      body: 'عُرض عليك {{amount, money}} بقسط شهري {{instalment, money}}، اقرأ الشروط واقبلها.',
     },
   },
   loan_declined: {
@@ -24,14 +24,14 @@ export const loanNotices = {
       title: 'A loan is ready to pay out',
       body: '{{name}} accepted the terms for {{amount, money}}.',
     },
-    ar: { title: 'قرض جاهز للصرف', body: 'قُبلت شروط قرض {{name}} بمبلغ {{amount, money}}.' },
+    ar: { title: 'قرض جاهز للصرف', body: 'قُبلت شروط قرض {{name}} بمبلغ {{amount, money}}' },
   },
   loan_cancelled: {
     en: {
       title: 'A loan request was withdrawn',
       body: '{{name}} no longer asks for {{amount, money}}.',
     },
-    ar: { title: 'سُحب طلب قرض', body: 'سُحب طلب {{name}} بمبلغ {{amount, money}}.' },
+    ar: { title: 'سُحب طلب قرض', body: 'سُحب طلب {{name}} بمبلغ {{amount, money}}' },
   },
   loan_paid_out: {
     en: {
@@ -40,7 +40,7 @@ export const loanNotices = {
     },
     ar: {
       title: 'صُرف لك مبلغ',
-      body: 'صُرف {{amount, money}}. عليك {{owed, money}} بقسط شهري {{instalment, money}}.',
+      body: 'صُرف {{amount, money}}، عليك {{owed, money}} بقسط شهري {{instalment, money}}',
     },
   },
   loan_rescheduled: {
@@ -50,7 +50,7 @@ export const loanNotices = {
     },
     ar: {
       title: 'تغيّرت استقطاعاتك',
-      body: 'للقرض {{number}} جدول سداد جديد. عليك {{owed, money}}.',
+      body: 'للقرض {{number}} جدول سداد جديد. عليك {{owed, money}}',
     },
   },
   loan_repaid: {
@@ -58,7 +58,7 @@ export const loanNotices = {
       title: 'Your payment was received',
       body: '{{amount, money}} was repaid. You owe {{owed, money}}.',
     },
-    ar: { title: 'استُلمت دفعتك', body: 'سُدّد {{amount, money}}. عليك {{owed, money}}.' },
+    ar: { title: 'استُلمت دفعتك', body: 'سُدّد {{amount, money}}، عليك {{owed, money}}' },
   },
   loan_written_off: {
     en: {
@@ -67,7 +67,7 @@ export const loanNotices = {
     },
     ar: {
       title: 'تغيّر رصيدك',
-      body: 'شُطب {{amount, money}} من القرض {{number}}. عليك {{owed, money}}.',
+      body: 'شُطب {{amount, money}} من القرض {{number}}. عليك {{owed, money}}',
     },
   },
   loan_corrected: {
@@ -89,7 +89,7 @@ export const loanNotices = {
   },
   loan_leaver: {
     en: { title: 'A leaver has a loan to settle', body: '{{name}} still owes {{owed, money}}.' },
-    ar: { title: 'موظف مغادر عليه قرض', body: 'ما زال على {{name}} {{owed, money}}.' },
+    ar: { title: 'موظف مغادر عليه قرض', body: 'ما زال على {{name}} {{owed, money}}' },
   },
   payslip_ready: {
     en: { title: 'Your payslip is ready', body: 'Net pay for {{month, month}}: {{net, money}}' },

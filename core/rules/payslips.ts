@@ -75,5 +75,5 @@ export function payFor<Loan extends LoanState>(
     };
     return [{ loan, due: due?.amount ?? ZERO, withheld, movement }];
   });
-  return { ...pay, deductions, loanDeduction: pay.earned.minus(net), net };
+  return { deductions, loanDeduction: pay.earned.minus(net), net, ...pay };
 }

@@ -50,7 +50,7 @@ export const loanStepsText = defineText('loan-steps', {
     'own.offered': 'اقرأ الشروط. لن يُصرف شيء قبل أن تقبلها.',
     'own.accepted': 'قبلت الشروط، والخطوة التالية صرف المبلغ لك.',
     termsChanged:
-      'تختلف هذه الشروط عن الطلب، وكان {{amount, money}} بقسط شهري {{monthlyDeduction, money}}.',
+      'تختلف هذه الشروط عن الطلب، وكان {{amount, money}} بقسط شهري {{monthlyDeduction, money}}',
     approve: 'موافقة',
     accept: 'قبول الشروط',
     decline: 'رفض',

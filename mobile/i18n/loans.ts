@@ -97,7 +97,7 @@ export const loansText = defineText('loans', {
     },
     expected: 'السداد المتوقع',
     twelveMonths: 'خلال اثني عشر شهرًا',
-    behindTotal: 'نقصت الرواتب عن الأقساط المستحقة بمقدار {{amount, money}}.',
+    behindTotal: 'نقصت الرواتب عن الأقساط المستحقة بمقدار {{amount, money}}',
     'heading.waiting': 'طلبات قيد الانتظار',
     'heading.open': 'القروض الجارية',
     'heading.behind': 'متأخرة عن الخطة',

@@ -105,7 +105,7 @@ export const payrollText = defineText('payroll', {
       'يُقيَّد صافي رواتب قدره {{net, money}}، وتُخصم أقساط القروض، ويُقفل حضور الشهر، وتُرسل القسائم.',
     draftChanged: 'لم تُعتمد: تغيّرت الأرقام',
     draftChangedHelp:
-      'أُعيد إعداد القسائم. كان الصافي {{before, money}} وأصبح {{net, money}}. راجعها ثم اعتمدها.',
+      'أُعيد إعداد القسائم. كان الصافي {{before, money}} وأصبح {{net, money}}، راجعها ثم اعتمدها.',
     markPaid: 'تسجيل الدفع',
     payTotal: 'دفع {{net, money}}',
     paidFrom: 'الدفع من',

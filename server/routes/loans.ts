@@ -16,11 +16,11 @@ import {
   requestLoan,
 } from '../domains/loans/requests';
 import { acceptSettlement, getSettlement } from '../domains/loans/settlement';
-import { route } from '../http/route';
+import { route, steppedRoute } from '../http/route';
 
 export const loanRoutes = [
   route(loansApi.list, (ctx, { query }) => listLoans(ctx, query)),
-  route(loansApi.overview, (ctx, { query }) => getOverview(ctx, query.branchId)),
+  steppedRoute(loansApi.overview, (caller, { query }) => getOverview(caller, query.branchId)),
   route(loansApi.get, (ctx, { params }) => getLoan(ctx, params.id)),
   route(loansApi.own, (ctx, { query }) => listOwnLoans(ctx, query)),
   route(loansApi.preview, (ctx, { body }) => previewLoan(ctx, body)),

@@ -3,7 +3,20 @@ import { dec, divide, greatest, least, ZERO, type Decimal, type DecimalLike } fr
 import { MAX_LOAN_MONTHS } from '../../schemas/loan-kinds';
 import type { Instalment, LoanState, PayWindow } from '../../schemas/loans';
 
-export const owedOn = (loan: Pick<LoanState, 'remaining' | 'interestDue'>) =>
+type Figure =
+  | 'remaining'
+  | 'interestDue'
+  | 'flatInterestLeft'
+  | 'flatInterest'
+  | 'annualRate'
+  | 'monthlyDeduction'
+  | 'finalPayment';
+
+/** What a deduction is worked out from. */
+type Debt = Record<Figure, DecimalLike> &
+  Pick<LoanState, 'method' | 'startMonth' | 'skippedMonths' | 'settlement'>;
+
+export const owedOn = (loan: Pick<Debt, 'remaining' | 'interestDue'>) =>
   dec(loan.remaining).plus(loan.interestDue);
 
 export const interestFor = (principal: DecimalLike, annualRate: DecimalLike, places: number) =>
@@ -47,22 +60,22 @@ export function moved<State extends LoanState>(loan: State, by: Movement, places
 }
 
 /** A payment meets interest first. */
-export function payment(loan: LoanState, amount: Decimal, interestCharged = ZERO) {
+export function payment(loan: Debt, amount: Decimal, interestCharged = ZERO) {
   const interestCleared = least(amount, interestCharged.plus(loan.interestDue));
   return { ...STILL, principal: interestCleared.minus(amount), interestCharged, interestCleared };
 }
 
 /** The interest that the next deduction brings due. Unpaid interest earns none. */
-export function nextInterest(loan: LoanState, places: number): Decimal {
+export function nextInterest(loan: Debt, places: number): Decimal {
+  if (ZERO.eq(loan.annualRate) || ZERO.eq(loan.remaining)) return ZERO;
   if (loan.method === 'reducing') return interestFor(loan.remaining, loan.annualRate, places);
-  if (ZERO.eq(loan.remaining)) return ZERO;
   const [monthly, left] = [dec(loan.flatInterest), dec(loan.flatInterestLeft)];
   // The last month also takes what rounding has left over.
   return left.lt(monthly.times('1.5')) ? left : monthly;
 }
 
 /** What a month's payroll asks of a loan, if anything. A settlement lapses if the leave date moves. */
-export function dueIn(loan: LoanState, month: string, finalMonth: string | null, places: number) {
+export function dueIn(loan: Debt, month: string, finalMonth: string | null, places: number) {
   const settled =
     month === finalMonth && month === loan.settlement?.month && loan.settlement.amount;
   if (!settled && (month < loan.startMonth || loan.skippedMonths.includes(month))) return undefined;
@@ -90,7 +103,20 @@ export function scheduleOf(
   most = MAX_LOAN_MONTHS,
 ) {
   const schedule: Instalment[] = [];
-  let loan = start;
+  // Read once, not at every step: a list works out a schedule for each of its rows.
+  const loan = {
+    method: start.method,
+    startMonth: start.startMonth,
+    skippedMonths: start.skippedMonths,
+    settlement: start.settlement,
+    annualRate: dec(start.annualRate),
+    monthlyDeduction: dec(start.monthlyDeduction),
+    finalPayment: dec(start.finalPayment),
+    flatInterest: dec(start.flatInterest),
+    flatInterestLeft: dec(start.flatInterestLeft),
+    remaining: dec(start.remaining),
+    interestDue: dec(start.interestDue),
+  };
   for (
     let month = firstMonthToCome(start, window);
     !window.stopped && month <= (window.until ?? month) && schedule.length < most;
@@ -100,7 +126,9 @@ export function scheduleOf(
     const due = dueIn(loan, month, window.until, places);
     if (!due) continue;
     const paid = payment(loan, due.amount, due.interest);
-    loan = moved(loan, paid, places);
+    loan.remaining = loan.remaining.plus(paid.principal);
+    loan.interestDue = loan.interestDue.plus(due.interest).minus(paid.interestCleared);
+    loan.flatInterestLeft = loan.flatInterestLeft.minus(due.interest);
     schedule.push({
       month,
       principal: paid.principal.abs().toFixed(places),

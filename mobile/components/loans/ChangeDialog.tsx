@@ -4,17 +4,18 @@ import { shiftMonth } from '@erp/core/calendar';
 import { effectOf } from '@erp/core/rules/loans/changes';
 import { loanChanges, type LoanChange, type LoanChangeKind } from '@erp/core/schemas/loan-requests';
 import type { Loan } from '@erp/core/schemas/loans';
+import type { ReactNode } from 'react';
+import type { z } from 'zod';
 import { FormDialog, useApiForm, type BodyEndpoint, type Field } from '@/components/form';
 import { present } from '@/components/overlays';
 import { cashOrBank } from '@/components/payroll/wording';
-import { Notice } from '@/components/ui';
+import { Chip, Notice } from '@/components/ui';
 import { useApiQuery, useBusiness, useCan } from '@/hooks';
 import { useText } from '@/i18n';
 import { commonText } from '@/i18n/common';
 import { loanEntriesText } from '@/i18n/loan-entries';
 import { loanErrorsText } from '@/i18n/loan-errors';
 import { loanFormsText } from '@/i18n/loan-forms';
-import type { z } from 'zod';
 import { EffectPreview } from './Schedule';
 import { overrideField } from './term-fields';
 
@@ -24,7 +25,7 @@ export type AskedChange = Exclude<LoanChangeKind, 'skip'>;
 function formOf(
   kind: AskedChange,
   loan: Loan,
-  override?: Field,
+  { override, repayAll }: { override?: Field; repayAll: ReactNode },
 ): { initial?: Record<string, unknown>; fields: (Field | undefined)[] } {
   const { t } = loanFormsText;
   const { monthlyDeduction, owed } = loan;
@@ -68,7 +69,7 @@ function formOf(
       return {
         initial: { method: 'cash' },
         fields: [
-          { ...amount, autoFocus: true, suggestions: [owed] },
+          { ...amount, autoFocus: true, trailing: repayAll },
           { ...account, name: 'method', label: t('paidInto') },
         ],
       };
@@ -104,7 +105,10 @@ function ChangeDialog({
     body: z.ZodType<object, Record<string, unknown>>;
   } = loanChangesApi[kind];
   const form = useApiForm(endpoint, {
-    ...formOf(kind, loan, overrideField(policy.data)),
+    ...formOf(kind, loan, {
+      override: overrideField(policy.data),
+      repayAll: <Chip label={t('repayAll')} onPress={(): void => form.set('amount', loan.owed)} />,
+    }),
     params: { id: loan.id },
     onSaved: onClose,
   });

@@ -35,6 +35,9 @@ function explain(applicant: Applicant, limit: LoanLimit): [outcome: string, why?
   return limit === 'maxOpenLoans' ? [rule, t('openNow', { open: openLoans })] : [rule];
 }
 
+export const mostToBorrow = (applicant: Applicant) =>
+  applicant.kind.maxSalaryMonths && explain(applicant, 'maxSalaryMonths')[0];
+
 /** What an employee may borrow of one kind, and why. */
 export function Limits({ applicant, broken }: { applicant: Applicant; broken: LoanLimit[] }) {
   const words = useText(loanPolicyText);

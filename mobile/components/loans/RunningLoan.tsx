@@ -105,6 +105,7 @@ function NextDeduction({ loan }: { loan: Loan }) {
                   small
                   label={t('do.skip', { name: format.shortMonth(next.month) })}
                   onPress={skip}
+                  style={styles.skip}
                 />
               )
             }
@@ -177,5 +178,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   change: { flexGrow: 1, minWidth: '19%', alignItems: 'center', gap: space.xs },
+  skip: { marginEnd: space.sm },
   words: { flexShrink: 1 },
 });

@@ -60,6 +60,6 @@ export function Table({ headings, rows, atFirst = 12 }: TableProps) {
 const styles = StyleSheet.create({
   headings: { paddingBottom: space.xs },
   row: { paddingVertical: space.sm, borderTopWidth: 1, borderColor: colors.border },
-  label: { flex: 1 },
+  label: { flex: 1.4 },
   figure: { flex: 1 },
 });

@@ -69,7 +69,7 @@ interface TermsScreenProps extends Omit<Proposed, 'proposal'> {
   subtitle?: string;
   submitLabel: string;
   form: AnyForm & { parsed?: Partial<NewLoan> };
-  /** The borrower is asking, and so reads their limits first. */
+  /** The borrower is asking. */
   own?: boolean;
 }
 
@@ -100,7 +100,6 @@ export function TermsScreen({ form, own, ...props }: TermsScreenProps) {
     <FormScreen
       {...props}
       form={form}
-      header={own && limits}
       footer={
         <>
           {schedule[0] && (
@@ -117,7 +116,7 @@ export function TermsScreen({ form, own, ...props }: TermsScreenProps) {
         </>
       }
     >
-      {!own && limits}
+      {limits}
       {schedule.length > 0 && (
         <Section title={loans('schedule')}>
           <Card>

@@ -27,7 +27,7 @@ export interface NewEntry extends Effect {
 
 /** The one way in which a loan changes. Returns the loan as the entry leaves it. */
 export function addEntry(ctx: Context, before: LoanRow, entry: NewEntry): LoanRow {
-  const { terms, movement = STILL, status, amount, date = ctx.today, ...described } = entry;
+  const { terms, movement = STILL, status, amount, date = ctx.today } = entry;
   const after = withEffect(before, entry, ctx.business.decimals);
   const owed = owedOn(after);
   const closed = entry.kind === 'write_off' ? 'written_off' : 'settled';
@@ -37,10 +37,12 @@ export function addEntry(ctx: Context, before: LoanRow, entry: NewEntry): LoanRo
   ctx.stage.upsert(loans, [after]);
   ctx.stage.insert(loanEntries, [
     {
-      ...described,
       loanId: before.id,
       position: before.entryCount,
+      id: entry.id,
+      kind: entry.kind,
       date,
+      month: entry.month,
       amount: amount && money(ctx, amount),
       principal: money(ctx, movement.principal),
       interestCharged: money(ctx, movement.interestCharged),
@@ -49,6 +51,10 @@ export function addEntry(ctx: Context, before: LoanRow, entry: NewEntry): LoanRo
       shortfall: money(ctx, dec(after.behind).minus(before.behind)),
       owedAfter: money(ctx, owed),
       termsBefore: terms && loanTerms.parse(before),
+      reason: entry.reason,
+      overrideReason: entry.overrideReason,
+      journalId: entry.journalId,
+      reversalOf: entry.reversalOf,
       at: ctx.now,
       by: ctx.member.userId,
     },

@@ -26,7 +26,6 @@ function shown(ctx: Context, loan: LoanRow, lastApproved: string | null) {
   const lent = isWaiting(loan.status) ? lentOn(loan) : loan;
   const schedule = scheduleOf(lent, ctx.business.decimals, payWindow);
   return {
-    ...loan,
     isOwn: loan.userId === ctx.member.userId,
     leaver: isLeaver(loan),
     owed: money(ctx, owedOn(loan)),
@@ -34,6 +33,7 @@ function shown(ctx: Context, loan: LoanRow, lastApproved: string | null) {
     lastMonth: schedule.at(-1)?.month ?? null,
     schedule,
     payWindow,
+    ...loan,
   };
 }
 

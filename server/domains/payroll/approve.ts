@@ -58,7 +58,7 @@ export async function approveRun(ctx: Context, month: string, { id, version }: R
   const deduction = { id, kind: 'deduction', month, date, journalId } as const;
   for (const { loan, movement, withheld } of payees.flatMap(({ pay }) => pay.deductions)) {
     if (!movement) continue;
-    const after = addEntry(ctx, loan, { ...deduction, movement, amount: withheld.toFixed() });
+    const after = addEntry(ctx, loan, { movement, amount: withheld.toFixed(), ...deduction });
     if (after.status === 'settled') notices.push(noticeOf(ctx, after, deduction));
   }
   await notify(ctx, notices);

@@ -38,12 +38,18 @@ export async function calculateRun(ctx: Context, period: PayPeriod) {
   const earners = await earnersIn(ctx, period);
   const loansOf = groupBy(await openLoans(ctx), (loan) => loan.employeeId);
 
-  const payees = earners.map(({ userId, hireDate, leaveDate, ...earner }) => {
+  const payees = earners.map((earner) => {
     const loans = loansOf.get(earner.employeeId) ?? [];
-    const pay = payFor({ ...earner, hireDate, leaveDate }, loans, period);
+    const pay = payFor(earner, loans, period);
     const slip = {
-      ...earner,
       month: period.month,
+      employeeId: earner.employeeId,
+      name: earner.name,
+      jobTitle: earner.jobTitle,
+      searchText: earner.searchText,
+      branchId: earner.branchId,
+      salary: earner.salary,
+      absentDays: earner.absentDays,
       daysEmployed: pay.daysEmployed,
       bonus: money(ctx, earner.bonus),
       gross: money(ctx, pay.gross),
@@ -60,7 +66,7 @@ export async function calculateRun(ctx: Context, period: PayPeriod) {
         owedAfter: money(ctx, owedOn(loan).plus(movement.interestCharged).minus(withheld)),
       })),
     };
-    return { userId, pay, slip };
+    return { userId: earner.userId, pay, slip };
   });
   const slips = payees.map(({ slip }) => slip);
   return { payees, slips, digest: hash('sha256', JSON.stringify([period.workingDays, slips])) };

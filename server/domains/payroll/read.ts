@@ -29,7 +29,7 @@ export function withSlips(ctx: Context, run: RowOf<typeof payrollRuns>, slips: S
     ...run,
     ...figures((figure) => money(ctx, sum(slips.map((slip) => slip[figure])))),
     headcount: slips.length,
-    slips: slips.map((slip) => ({ ...slip, status, workingDays })),
+    slips: slips.map((slip) => ({ status, workingDays, ...slip })),
   };
 }
 
