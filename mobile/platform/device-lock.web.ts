@@ -1,6 +1,6 @@
 import type * as Phone from './device-lock';
 
 export const deviceLock: typeof Phone.deviceLock = {
-  isSet: async () => false,
-  ask: async () => false,
+  isSet: () => Promise.resolve(false),
+  ask: () => Promise.resolve(false),
 };

@@ -33,7 +33,7 @@ export function SalaryLock({ title, access, children }: SalaryLockProps) {
   useEffect(() => {
     if (!shouldAsk || asked.current) return;
     asked.current = true;
-    unlockSalaries().catch(toast.error);
+    unlockSalaries().catch((error: unknown) => toast.error(error));
   }, [shouldAsk]);
 
   return (
