@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { SQLiteStorage } from 'expo-sqlite/kv-store';
 import type { DeviceStore } from '@/services/till/storage';
-import { takeTurns } from '@/services/till/waiting';
+import { takeTurns } from '@/services/waiting';
 
 const sqlite = new SQLiteStorage('catalogue');
 // A call that meets another's transaction fails at once, and does not wait.

@@ -2,7 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { withoutMarks } from '@/i18n/bidi';
-import { within } from '@/services/till/waiting';
+import { within } from '@/services/waiting';
 
 const SHEET_OPENS_MS = 1000;
 

@@ -5,7 +5,7 @@ import { fetch } from 'expo/fetch';
 import { ApiError, hasStatus } from './api';
 import { refreshProfile } from './auth';
 import { checkConnection } from './connection';
-import { pause } from './pause';
+import { pause } from './waiting';
 import { serverAddress } from './preferences';
 import { refreshQueries } from './query-client';
 import { activeClient } from './sessions';

@@ -3,7 +3,7 @@ import type { ImportField, ImportKind } from '@erp/core/rules/imports/column-nam
 import type { ImportProgress, ImportQuery, ImportReport } from '@erp/core/schemas/imports';
 import { v4 as newId } from 'uuid';
 import { ApiError, call, hasCode, hasStatus, isUnreachable } from './api';
-import { pause } from './pause';
+import { pause } from './waiting';
 import { uploadOf, type LocalFile } from './uploads';
 
 const POLL_MS = 700;

@@ -4,7 +4,7 @@ import { bulkStore } from '@/platform/device-stores';
 import { dropPhoto, keepPhoto, keptPhoto } from '@/platform/kept-photos';
 import { call, hasStatus } from './api';
 import { readUnder, writeValue } from './till/storage';
-import { takeTurns } from './till/waiting';
+import { takeTurns } from './waiting';
 import { uploadOf, type LocalFile } from './uploads';
 
 /** A photo that is on this device and not yet on the server. */

@@ -1,6 +1,6 @@
 import type { Topic } from '@erp/core/events';
 import { QueryClient, type Query } from '@tanstack/react-query';
-import { pause } from './pause';
+import { pause } from './waiting';
 
 declare module '@tanstack/react-query' {
   interface Register {

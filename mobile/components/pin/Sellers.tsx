@@ -7,7 +7,7 @@ import { useText } from '@/i18n';
 import { dotted } from '@/i18n/format';
 import { pinText } from '@/i18n/pin';
 import { roleLabel } from '@/i18n/roles';
-import { pause } from '@/services/pause';
+import { pause } from '@/services/waiting';
 import { hasPin } from '@/services/pins';
 import { activateUser, useSessions } from '@/services/sessions';
 import { membersOnDevice } from '@/services/till/device';

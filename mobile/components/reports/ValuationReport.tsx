@@ -1,6 +1,6 @@
 import { reportsApi } from '@erp/core/api/reports';
 import { dec, round, sum } from '@erp/core/money';
-import type { ReportQuery, ValuedItem } from '@erp/core/schemas/reports';
+import type { ReportQuery } from '@erp/core/schemas/reports';
 import { useState } from 'react';
 import { PagedRows } from '@/components/layout';
 import { Loaded, SearchBox, Summary } from '@/components/ui';
@@ -8,18 +8,11 @@ import { useApiQuery, useBusiness, useDebounced, useFormat, usePagedQuery } from
 import { useText } from '@/i18n';
 import { commonText } from '@/i18n/common';
 import { reportsText } from '@/i18n/reports';
-import { call } from '@/services/api';
+import { readAll } from '@/services/api';
 import { ExportActions, type ReportTable } from './ExportActions';
 
 async function readTable(scope: ReportQuery, places: number): Promise<ReportTable> {
-  const items: ValuedItem[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await call(reportsApi.valuedItems, { query: { ...scope, cursor, limit: 500 } });
-    items.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-
+  const items = await readAll(reportsApi.valuedItems, { query: scope });
   const { t } = reportsText;
   const total = round(sum(items.map(({ qty, cost }) => dec(qty).times(cost))), places);
   return {

@@ -2,7 +2,7 @@ import { BarcodeDetector, prepareZXingModule } from 'barcode-detector/ponyfill';
 import { Asset } from 'expo-asset';
 import { useEffect, useRef, useState } from 'react';
 import decoder from 'zxing-wasm/reader/zxing_reader.wasm';
-import { pause } from '@/services/pause';
+import { pause } from '@/services/waiting';
 import type * as Phone from './Camera';
 
 const FRAME_GAP_MS = 80;

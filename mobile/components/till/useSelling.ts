@@ -9,7 +9,7 @@ import { isOnline } from '@/services/connection';
 import { addLine, type Bill, type Line } from '@/services/till/cart';
 import { lineForCode } from '@/services/till/codes';
 import type { Payment, Station, Till } from '@/services/till/till';
-import { takeTurns, within } from '@/services/till/waiting';
+import { takeTurns, within } from '@/services/waiting';
 import { toast } from '../ui';
 import { askPrice } from './line-prompts';
 import { offerNewItem } from './NewItem';

@@ -1,4 +1,5 @@
 import type { Endpoint, ReplyOf, RequestOf } from '@erp/core/api/endpoint';
+import { everyRow } from '@erp/core/paging';
 import type { Page } from '@erp/core/schemas/common';
 import { v4 as newId } from 'uuid';
 import type { z } from 'zod';
@@ -45,20 +46,12 @@ export async function write<E extends Endpoint>(
 }
 
 /** Every row of a list, over all its pages. */
-export async function readAll<E extends Endpoint & { reply: z.ZodType<Page<unknown>> }>(
+export function readAll<E extends Endpoint & { reply: z.ZodType<Page<unknown>> }>(
   endpoint: E,
   ...[typed]: RequestArgs<RequestOf<E>>
 ) {
   const request = (typed ?? {}) as AnyRequest;
-  const rows: ReplyOf<E>['items'][number][] = [];
-  let cursor: string | null | undefined;
-  while (cursor !== null) {
-    const page = await send(endpoint, {
-      ...request,
-      query: { ...request.query, limit: 500, cursor },
-    });
-    rows.push(...page.items);
-    cursor = page.nextCursor;
-  }
-  return rows;
+  return everyRow<ReplyOf<E>['items'][number]>((page) =>
+    send(endpoint, { ...request, query: { ...request.query, ...page } }),
+  );
 }

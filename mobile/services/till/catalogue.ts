@@ -4,7 +4,7 @@ import { knownCustomers } from './known-customers';
 import { knownItems } from './known-items';
 import { knownLevels } from './known-levels';
 import type { Surroundings } from './surroundings';
-import { coalesce } from './waiting';
+import { coalesce } from '../waiting';
 
 interface Feed {
   load(): Promise<void>;

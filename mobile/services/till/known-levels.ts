@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '../api/client';
 import { createShelf } from './shelf';
 import type { Surroundings } from './surroundings';
-import { coalesce } from './waiting';
+import { coalesce } from '../waiting';
 
 interface ItemLevels {
   id: string;

@@ -4,7 +4,7 @@ import { deliver } from './delivery';
 import { QUEUE_VERSION, senderOf, type Entry, type Work } from './entries';
 import { storedEntries } from './stored-entries';
 import type { Surroundings } from './surroundings';
-import { coalesce, within } from './waiting';
+import { coalesce, within } from '../waiting';
 
 // Sending an entry again is harmless, so posted ones are struck off together, in one disk write.
 const STRUCK_OFF_TOGETHER = 25;

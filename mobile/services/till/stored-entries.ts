@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { QUEUE_VERSION, type Entry } from './entries';
 import { readUnder, writeValue } from './storage';
 import type { Surroundings } from './surroundings';
-import { takeTurns } from './waiting';
+import { takeTurns } from '../waiting';
 
 interface QueueState {
   /** Oldest first. */

@@ -12,7 +12,7 @@ import type { SaleEntry, Work } from './entries';
 import { createQueue } from './queue';
 import { queuedQuantities, shortagesIn, stockOnHand } from './stock';
 import type { Surroundings } from './surroundings';
-import { within } from './waiting';
+import { within } from '../waiting';
 
 /** Who is selling, and where. */
 export interface Station {

@@ -1,3 +1,5 @@
+export const pause = (ms: number) => new Promise<void>((resolve) => setTimeout(resolve, ms));
+
 /** The work's result, or undefined if it takes longer. The work itself goes on. */
 export function within<Result>(ms: number, work: Promise<Result>) {
   return new Promise<Result | undefined>((resolve, reject) => {
