@@ -10,9 +10,14 @@ await build({
   outdir: 'dist',
   bundle: true,
   external: Object.keys(dependencies),
+  // Its CommonJS build would bring in a second copy of zod.
+  alias: { '@asteasolutions/zod-to-openapi': '@asteasolutions/zod-to-openapi/dist/index.mjs' },
   platform: 'node',
   target: 'node20',
   format: 'esm',
+  // Node keeps the source in memory. Names stay, for the sake of stack traces.
+  minifyWhitespace: true,
+  lineLimit: 200,
   legalComments: 'linked',
   // Bundled CommonJS packages still require Node's own modules.
   banner: {

@@ -2,7 +2,7 @@
 import { spawn } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
 import { buildIfStale } from './lib/build.js';
-import { root, shellOptions } from './lib/run.js';
+import { root, shellOptions, stopWithParent } from './lib/run.js';
 
 const address =
   process.argv[2] ??
@@ -14,6 +14,7 @@ if (!address) {
   process.exit(1);
 }
 
+stopWithParent();
 await buildIfStale(['server']);
 const server = spawn(process.execPath, ['bin/cloud-retail-erp.js'], {
   cwd: root,

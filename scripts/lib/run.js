@@ -25,3 +25,9 @@ export function run(command, { quiet = false, ...options } = {}) {
   console.error(`${stdout ?? ''}Failed: ${command}`);
   process.exit(status ?? 1);
 }
+
+/** npm passes a SIGTERM on to its shell alone, which would leave this process running. */
+export function stopWithParent() {
+  const parent = process.ppid;
+  setInterval(() => process.ppid !== parent && process.kill(process.pid), 100).unref();
+}

@@ -35,6 +35,7 @@ const SETTINGS = [
   'wal_sync_method=fsync', // Emscripten's fdatasync, which PostgreSQL would choose, does nothing.
   'default_statistics_target=10', // A small sample, since tills wait while a table is analyzed.
   'shared_buffers=32MB', // The operating system caches the rest.
+  'default_statistics_target=10', // Tills wait while a table is sampled.
 ];
 
 /** Opens a cluster whose commits survive a power cut. */
