@@ -34,6 +34,8 @@ export const authText = defineText('auth', {
     leaveHelp: 'You will need a new invite to come back. Your past work stays in its books.',
     'error.no_server': 'No server answers at this address',
     'error.wrong_code': 'That code is wrong or has expired. Check it, or send a new one.',
+    'error.mail_failed': 'The server could not send the email. Try again in a moment.',
+    'error.too_many_tries': 'Too many tries. Wait, then ask for a new code.',
   },
   ar: {
     signInHelp: 'سجّل الدخول أو أنشئ منشأتك برمز يصلك على بريدك.',
@@ -68,5 +70,7 @@ export const authText = defineText('auth', {
     leaveHelp: 'ستحتاج إلى دعوة جديدة للعودة. يبقى عملك السابق في دفاترها.',
     'error.no_server': 'لا يوجد خادم يستجيب على هذا العنوان',
     'error.wrong_code': 'الرمز غير صحيح أو انتهت صلاحيته. راجعه أو اطلب رمزًا جديدًا.',
+    'error.mail_failed': 'تعذّر على الخادم إرسال البريد. حاول بعد لحظات.',
+    'error.too_many_tries': 'محاولات كثيرة. انتظر ثم اطلب رمزًا جديدًا.',
   },
 });

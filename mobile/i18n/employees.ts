@@ -61,6 +61,7 @@ export const employeesText = defineText('employees', {
     'error.user_linked': 'Another employee is linked to this account',
     'error.own_manager': 'This would make them their own manager',
     'error.other_branch_employee': 'This employee works in another branch.',
+    'error.employee_twice': 'An employee is on the sheet twice',
   },
   ar: {
     title: 'الموظفون',
@@ -122,5 +123,6 @@ export const employeesText = defineText('employees', {
     'error.user_linked': 'هذا الحساب مرتبط بموظف آخر',
     'error.own_manager': 'هذا يجعل الموظف مديرًا لنفسه',
     'error.other_branch_employee': 'هذا الموظف يعمل في فرع آخر.',
+    'error.employee_twice': 'أحد الموظفين مكرر في الكشف',
   },
 });

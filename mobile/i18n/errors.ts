@@ -43,6 +43,10 @@ export const errorsText = defineText('errors', {
     'error.too_many_decimals': 'Use at most {{places}} decimals',
     'error.bad_characters': 'This holds a character that cannot be stored',
     'error.bad_year': 'The year must be between 1900 and 2999',
+    'error.in_use': 'Other records depend on this, so it cannot be changed.',
+    'error.no_business': 'You are not a member of a business.',
+    'error.not_ready': 'The server is starting or stopping. Try again in a moment.',
+    'error.database_down': 'The server cannot reach its database. Try again in a moment.',
   },
   ar: {
     unexpected: 'حدث خطأ. حاول مرة أخرى.',
@@ -82,6 +86,10 @@ export const errorsText = defineText('errors', {
     'error.too_many_decimals': 'أقصى عدد للخانات العشرية {{places}}',
     'error.bad_characters': 'يحتوي النص على رمز لا يمكن حفظه',
     'error.bad_year': 'يجب أن تكون السنة بين 1900 و2999',
+    'error.in_use': 'توجد سجلات أخرى مرتبطة بهذا السجل، فلا يمكن تغييره.',
+    'error.no_business': 'لست عضوًا في أي منشأة.',
+    'error.not_ready': 'الخادم قيد التشغيل أو الإيقاف. حاول بعد لحظات.',
+    'error.database_down': 'تعذّر على الخادم الوصول إلى قاعدة بياناته. حاول بعد لحظات.',
   },
 });
 

@@ -86,6 +86,8 @@ export const importsText = defineText('imports', {
     'error.table_too_large':
       'This table is too large. Split it into files of at most {{rows, quantity}} rows and {{columns}} columns.',
     'error.import_stopped': 'The import stopped before its end.',
+    'error.no_such_sheet': 'The file has no such sheet',
+    'error.unknown_encoding': 'This encoding is not known',
   },
   ar: {
     title: 'الاستيراد',
@@ -175,5 +177,7 @@ export const importsText = defineText('imports', {
     'error.table_too_large':
       'الجدول كبير جدًا. قسّمه إلى ملفات لا يتجاوز كل منها {{rows, quantity}} صف و{{columns}} عمود.',
     'error.import_stopped': 'توقف الاستيراد قبل اكتماله.',
+    'error.no_such_sheet': 'لا توجد هذه الورقة في الملف',
+    'error.unknown_encoding': 'هذا الترميز غير معروف',
   },
 });

@@ -22,6 +22,7 @@ export const loanErrorsText = defineText('loan-errors', {
     'error.nothing_to_settle': 'Final pay can settle nothing more.',
     'error.loan_kind_archived': 'This kind of loan is no longer offered',
     'error.last_loan_kind': 'One kind of loan must stay on offer',
+    'error.only_running_loans': 'Only a running loan takes a balance or an earlier date',
   },
   ar: {
     'error.instalment_too_small': 'هذه الأقساط أصغر من أن تسدّد القرض',
@@ -43,5 +44,6 @@ export const loanErrorsText = defineText('loan-errors', {
     'error.nothing_to_settle': 'لا يمكن تسوية المزيد من آخر راتب.',
     'error.loan_kind_archived': 'هذا النوع من القروض لم يعد متاحًا',
     'error.last_loan_kind': 'يجب أن يبقى نوع واحد متاحًا على الأقل',
+    'error.only_running_loans': 'الرصيد والتاريخ السابق للقرض القائم فقط',
   },
 });

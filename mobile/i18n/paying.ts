@@ -29,6 +29,9 @@ export const payingText = defineText('paying', {
     'error.part_too_large': 'Must be less than the total',
     'error.customer_required': 'A credit sale needs a customer',
     'error.due_date_past': 'The due date cannot be before the sale',
+    'error.due_date_required': 'A credit sale needs a due date',
+    'error.paid_exceeds_total': 'This is more than the total',
+    'error.price_required': '{{name}} needs a price',
   },
   ar: {
     method: 'طريقة الدفع',
@@ -58,5 +61,8 @@ export const payingText = defineText('paying', {
     'error.part_too_large': 'يجب أن يكون أقل من الإجمالي',
     'error.customer_required': 'البيع الآجل يحتاج إلى عميل',
     'error.due_date_past': 'لا يمكن أن يسبق تاريخ الاستحقاق تاريخ البيع',
+    'error.due_date_required': 'البيع الآجل يحتاج إلى تاريخ استحقاق',
+    'error.paid_exceeds_total': 'هذا أكثر من الإجمالي',
+    'error.price_required': 'حدّد سعر {{name}}',
   },
 });

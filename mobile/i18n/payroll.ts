@@ -77,6 +77,7 @@ export const payrollText = defineText('payroll', {
     'error.payroll_not_latest': 'Only the latest payroll can be reversed.',
     'error.payroll_other_branches': 'This payroll also pays branches that you have no access to.',
     'error.later_loan_entry': 'Loan {{number}} of {{name}} has a later entry. Reverse that first.',
+    'error.draft_changed': 'A figure has changed since this draft. Draft it again.',
   },
   ar: {
     title: 'الرواتب',
@@ -162,5 +163,6 @@ export const payrollText = defineText('payroll', {
     'error.payroll_not_latest': 'لا يمكن عكس إلا آخر رواتب معتمدة.',
     'error.payroll_other_branches': 'تشمل هذه الرواتب فروعًا لا تملك صلاحية عليها.',
     'error.later_loan_entry': 'على القرض {{number}} ({{name}}) قيد لاحق. اعكسه أولًا.',
+    'error.draft_changed': 'تغيّر أحد الأرقام بعد إعداد هذه المسودة. أعد إعدادها.',
   },
 });

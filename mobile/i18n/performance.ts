@@ -70,6 +70,7 @@ export const performanceText = defineText('performance', {
     deleteNote: 'Delete this note?',
     'error.ends_before_start': 'The end cannot be before the start',
     'error.goal_over': 'This goal is over',
+    'error.goal_is_measured': 'This goal fills itself in',
   },
   ar: {
     title: 'الأداء',
@@ -139,5 +140,6 @@ export const performanceText = defineText('performance', {
     deleteNote: 'هل تحذف هذه الملاحظة؟',
     'error.ends_before_start': 'لا يمكن أن تسبق النهاية البداية',
     'error.goal_over': 'انتهى هذا الهدف',
+    'error.goal_is_measured': 'يُحدَّث هذا الهدف تلقائيًا',
   },
 });

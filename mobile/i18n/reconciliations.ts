@@ -44,6 +44,7 @@ export const countsText = defineText('reconciliations', {
     openJournal: 'Open its journal',
     'error.count_reason_required': 'Give a reason for the difference',
     'error.count_overtaken': 'Another count has been posted since. Count these again: {{names}}',
+    'error.counted_twice': 'An item can stand on one line only',
   },
   ar: {
     title: 'الجرد',
@@ -94,5 +95,6 @@ export const countsText = defineText('reconciliations', {
     openJournal: 'فتح القيد',
     'error.count_reason_required': 'اذكر سبب الفرق',
     'error.count_overtaken': 'رُحّل جرد آخر بعد هذا. أعد عدّ: {{names}}',
+    'error.counted_twice': 'لا يمكن إدراج الصنف في أكثر من سطر',
   },
 });

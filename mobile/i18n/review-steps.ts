@@ -68,6 +68,7 @@ export const stepsText = defineText('reviewSteps', {
     'error.not_a_colleague': 'Choose someone else who works in this branch',
     'error.already_asked': 'This colleague has been asked already',
     'error.feedback_closed': 'This feedback is no longer wanted',
+    'error.self_needs_template': 'A self review needs a template',
   },
   ar: {
     selfIntro: 'قيّم نفسك بصدق. لن يرى المقيِّم ما تكتبه إلا بعد إرساله.',
@@ -133,5 +134,6 @@ export const stepsText = defineText('reviewSteps', {
     'error.not_a_colleague': 'اختر شخصًا آخر يعمل في هذا الفرع',
     'error.already_asked': 'سبق سؤال هذا الزميل',
     'error.feedback_closed': 'لم يعد هذا الرأي مطلوبًا',
+    'error.self_needs_template': 'التقييم الذاتي يحتاج إلى نموذج',
   },
 });

@@ -37,6 +37,7 @@ export const syncText = defineText('sync', {
       other:
         '{{count}} entries cannot be read by this version of the app. They are kept: update the app to send them.',
     },
+    'error.not_the_seller': 'Only someone who may void can send another seller’s sale.',
   },
   ar: {
     title: 'المزامنة',
@@ -79,5 +80,6 @@ export const syncText = defineText('sync', {
       few: 'لا يقرأ هذا الإصدار {{count}} عمليات. وهي محفوظة: حدّث التطبيق لإرسالها.',
       other: 'لا يقرأ هذا الإصدار {{count}} عملية. وهي محفوظة: حدّث التطبيق لإرسالها.',
     },
+    'error.not_the_seller': 'لا يرسل بيعَ بائع آخر إلا من يملك صلاحية الإلغاء.',
   },
 });

@@ -22,7 +22,7 @@ function asFailure(error: unknown): Failure | undefined {
 
   // Express marks a request that it cannot read with a status of its own.
   const status = error instanceof Error && 'status' in error ? Number(error.status) : 500;
-  if (status === 413) return tooLarge('too_large', 'The request is too large');
+  if (status === 413) return tooLarge('request_too_large', 'The request is too large');
   if (status >= 500) return undefined;
   return new Failure(400, {
     code: 'invalid_input',
