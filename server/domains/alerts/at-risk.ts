@@ -15,7 +15,7 @@ import { inBranches } from '../shared/access';
 import type { Context, Stepper } from '../shared/context';
 import { pagesOf } from '../shared/in-steps';
 import { listPage, mapPage } from '../shared/paging';
-import { anyOf, matching, own } from '../shared/rows';
+import { anyOf, idsOf, matching, own } from '../shared/rows';
 import { isUnresolved } from './events';
 
 const ALERTS_A_STEP = 500;
@@ -54,13 +54,7 @@ const selectWithRisk = (ctx: Context) =>
     .leftJoinLateral(forecastOfLevel(ctx), sql`true`);
 
 async function rank(caller: Stepper, entrants: { id: string }[], query: RiskQuery) {
-  const among = and(
-    anyOf(
-      alerts.id,
-      entrants.map(({ id }) => id),
-    ),
-    matching(items.searchText, query.q),
-  );
+  const among = and(anyOf(alerts.id, idsOf(entrants)), matching(items.searchText, query.q));
   async function read(ctx: Context) {
     // Where there is no history to go by, `out` comes before `low`, and then the newest.
     const by = { salesAtRisk: salesAtRisk(ctx), severity: alerts.severity, id: alerts.id };

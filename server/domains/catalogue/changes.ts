@@ -5,7 +5,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import { customers, deletedItems, items, stockLevels } from '../../db/schema';
 import type { Context } from '../shared/context';
 import { listPage } from '../shared/paging';
-import { own } from '../shared/rows';
+import { idsOf, own } from '../shared/rows';
 
 const PAGE_ROWS = 2000;
 // A row is stamped when its transaction begins and seen when it commits, so pulls overlap by more
@@ -33,7 +33,7 @@ export async function changedItems(ctx: Context, query: ChangesQuery) {
           .from(deletedItems)
           .where(own(ctx, deletedItems, gte(deletedItems.at, query.since)))
       : [];
-  return { ...page, deletedIds: deleted.map(({ id }) => id), nextSince: nextSince(ctx) };
+  return { ...page, deletedIds: idsOf(deleted), nextSince: nextSince(ctx) };
 }
 
 export async function changedLevels(ctx: Context, query: ChangesQuery) {

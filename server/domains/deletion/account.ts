@@ -19,7 +19,7 @@ import { beginAccessChange, loadPremises } from '../business/premises';
 import { keepAnOwner } from '../members/members';
 import { findMemberByUser, selectMembers } from '../members/membership';
 import { perform, type Context, type Membership } from '../shared/context';
-import { anyOf, byId, own } from '../shared/rows';
+import { anyOf, byId, idsOf, own } from '../shared/rows';
 
 const REPLIES_A_STEP = 500;
 
@@ -60,7 +60,7 @@ async function forgetInReplies(tx: Transaction, { userId, name, email }: Leaver,
     .where(own(tx, requests, after ? gt(requests.id, after) : undefined))
     .orderBy(requests.id)
     .limit(REPLIES_A_STEP);
-  const ids = run.map(({ id }) => id);
+  const ids = idsOf(run);
   const theirs = await tx.db
     .select()
     .from(requests)

@@ -12,7 +12,7 @@ import { holdPayroll, isApproved, requireOpenMonth } from '../payroll/months';
 import { inBranches, requireBranch } from '../shared/access';
 import type { Context } from '../shared/context';
 import { listPage } from '../shared/paging';
-import { anyOf, ifGiven, own } from '../shared/rows';
+import { anyOf, ifGiven, indexBy, own } from '../shared/rows';
 import { announceStaff } from './pay';
 import { employedBetween, requireEmployed } from './read';
 
@@ -61,7 +61,7 @@ async function requireOnSheet(ctx: Context, { branchId, date, entries }: Attenda
     .select()
     .from(employees)
     .where(own(ctx, employees, anyOf(employees.id, ids)));
-  const found = new Map(rows.map((employee) => [employee.id, employee]));
+  const found = indexBy(rows, 'id');
   ids.forEach((id, index) => {
     const field = `entries.${index}.employeeId`;
     const employee = found.get(id);

@@ -8,7 +8,7 @@ import type { Download } from '../../http/download';
 import type { Caller } from '../../http/route';
 import { pagesOf, type ReadPage } from '../shared/in-steps';
 import { listPage } from '../shared/paging';
-import { findRow, own } from '../shared/rows';
+import { findRow, idsOf, own } from '../shared/rows';
 import { archivedTables, wholeTable } from './archived-tables';
 import { asCsv, datedName } from './lists';
 import { itemList } from './stock-lists';
@@ -38,7 +38,7 @@ async function* archiveOf(caller: Caller): AsyncIterable<Uint8Array> {
     );
 
   const photos: string[] = [];
-  for await (const page of pagesOf(caller, photoIds)) photos.push(...page.map(({ id }) => id));
+  for await (const page of pagesOf(caller, photoIds)) photos.push(...idsOf(page));
 
   add('business.json', [JSON.stringify(business.parse(caller.business), null, 2)]);
   add('items.csv', asCsv(caller, itemList(caller, { format: 'csv' })));

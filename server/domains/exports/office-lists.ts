@@ -6,7 +6,7 @@ import { salaryIn } from '../employees/read';
 import { firstOpenMonth } from '../payroll/months';
 import { can, inBranches } from '../shared/access';
 import { listPage } from '../shared/paging';
-import { anyOf, groupBy, own } from '../shared/rows';
+import { anyOf, groupBy, idsOf, own } from '../shared/rows';
 import type { PageQuery } from '@erp/core/schemas/common';
 import type { ExportQuery } from '@erp/core/schemas/exports';
 import type { Context } from '../shared/context';
@@ -68,10 +68,7 @@ async function pageOfJournalLines(ctx: Context, query: ExportQuery, { cursor }: 
     },
     { cursor, limit: JOURNALS_A_STEP },
   );
-  const ofPage = anyOf(
-    journalLines.journalId,
-    page.items.map(({ id }) => id),
-  );
+  const ofPage = anyOf(journalLines.journalId, idsOf(page.items));
   const lines = await ctx.db
     .select({ ...getTableColumns(journalLines), code: accounts.code, account: accounts.name })
     .from(journalLines)

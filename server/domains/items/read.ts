@@ -6,10 +6,10 @@ import { items, stockLevels } from '../../db/schema';
 import { findBranch, inBranches } from '../shared/access';
 import type { Context } from '../shared/context';
 import { listPage } from '../shared/paging';
-import { anyOf, findRow, groupBy, ifGiven, matching, only, own } from '../shared/rows';
+import { anyOf, findRow, groupBy, idsOf, ifGiven, matching, only, own } from '../shared/rows';
 
 async function withLevels<Item extends { id: string }>(ctx: Context, found: Item[]) {
-  const ids = found.map(({ id }) => id);
+  const ids = idsOf(found);
   const levels = await ctx.db
     .select()
     .from(stockLevels)

@@ -7,7 +7,7 @@ import { readChart } from '../accounts/read';
 import { requireBranch, worksEverywhere } from '../shared/access';
 import { money, readAmount } from '../shared/amounts';
 import type { Context } from '../shared/context';
-import { anyOf, byId, own } from '../shared/rows';
+import { anyOf, byId, idsOf, indexBy, own } from '../shared/rows';
 import { holdJournal } from './hold';
 import { announceBooks, postingOf, postJournal } from './post';
 import { getJournal } from './read';
@@ -22,13 +22,13 @@ function branchOfLine(ctx: Context, asked: string | null | undefined) {
 }
 
 async function checkLines(ctx: Context, { id: journalId, branchId, lines }: NewJournal) {
-  const chart = new Map((await readChart(ctx)).map((account) => [account.id, account]));
+  const chart = indexBy(await readChart(ctx), 'id');
   const named = lines.flatMap((line) => line.costCenterId ?? []);
   const centers = await ctx.db
     .select({ id: costCenters.id })
     .from(costCenters)
     .where(own(ctx, costCenters, anyOf(costCenters.id, named)));
-  const centerIds = new Set(centers.map(({ id }) => id));
+  const centerIds = new Set(idsOf(centers));
 
   return lines.map((line, position) => {
     const field = (name: string) => `lines.${position}.${name}`;

@@ -7,7 +7,7 @@ import { inPeriod } from '../accounts/balances';
 import { inBranches } from '../shared/access';
 import type { Context } from '../shared/context';
 import { listPage } from '../shared/paging';
-import { anyOf, byId, groupBy, ifGiven, nameOfUser, only, own } from '../shared/rows';
+import { anyOf, byId, groupBy, idsOf, ifGiven, nameOfUser, only, own } from '../shared/rows';
 import { lineTableOf, namedLine, type LineTable } from './entries';
 
 const LINE_TABLES: LineTable[] = [journalLines, draftLines];
@@ -24,7 +24,7 @@ const selectJournals = (ctx: Context) =>
     .from(journals);
 
 async function withLines<Head extends { id: string; status: string }>(ctx: Context, heads: Head[]) {
-  const ids = heads.map(({ id }) => id);
+  const ids = idsOf(heads);
   const tables = new Set(heads.map(lineTableOf));
   const lines = await Promise.all(
     [...tables].map((table) =>

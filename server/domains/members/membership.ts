@@ -9,7 +9,7 @@ import type { Services } from '../../services';
 import type { Session } from '../auth/sessions';
 import { loadPremises } from '../business/premises';
 import type { Membership, Premises } from '../shared/context';
-import { own } from '../shared/rows';
+import { idsOf, own } from '../shared/rows';
 
 export const selectMembers = (tx: Transaction) =>
   tx.db
@@ -30,9 +30,7 @@ export const withOwnerPermissions = <Holder extends Pick<Role, 'isOwner' | 'perm
 ): Holder => (holder.isOwner ? { ...holder, permissions: [...permissions] } : holder);
 
 export const withOwnerRights = ({ branches }: Premises, member: MemberRow): MemberRow =>
-  member.isOwner
-    ? { ...withOwnerPermissions(member), branchIds: branches.map(({ id }) => id) }
-    : member;
+  member.isOwner ? { ...withOwnerPermissions(member), branchIds: idsOf(branches) } : member;
 
 /** The member that a user is or once was. */
 export async function findMemberByUser(ctx: Transaction & Premises, userId: string) {

@@ -11,7 +11,7 @@ import { freshPositions } from '../outlook/forecasts';
 import type { PositionRow } from '../outlook/positions';
 import { requireOpenBranch } from '../shared/access';
 import type { Context, Stepper } from '../shared/context';
-import { anyOf, groupBy, newId, only, own } from '../shared/rows';
+import { anyOf, groupBy, indexBy, newId, only, own } from '../shared/rows';
 import { requireTracked } from '../stock/shortages';
 import { getOrder, linesToCome, selectOrders } from './read';
 
@@ -28,7 +28,7 @@ export async function readLines(ctx: Context, lines: readonly OrderLine[]) {
     .select({ id: items.id, name: items.name, tracked: items.tracked, supplier: items.supplier })
     .from(items)
     .where(own(ctx, items, anyOf(items.id, [...byItem.keys()])));
-  const known = new Map(found.map((item) => [item.id, item]));
+  const known = indexBy(found, 'id');
   for (const [index, { itemId }] of lines.entries()) {
     const item = known.get(itemId);
     if (!item) throw notFound('Item', `lines.${index}.itemId`);

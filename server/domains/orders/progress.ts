@@ -6,7 +6,7 @@ import { orderLines, orders } from '../../db/schema';
 import { invalid, notFound, refused } from '../../failure';
 import { requireBranch, requireOpenBranch } from '../shared/access';
 import type { Context } from '../shared/context';
-import { findRow, own } from '../shared/rows';
+import { findRow, indexBy, own } from '../shared/rows';
 import { receiveStock } from '../stock/receive';
 import { beginOrderChange, readLines } from './drafts';
 import { matchAlertsToOrders } from './expected';
@@ -79,7 +79,7 @@ export async function placeOrder(ctx: Context, id: string, input: Placement) {
 function markReceived(order: WholeOrder, asked: Delivery['lines']) {
   const arrived =
     asked ?? order.lines.map((line) => ({ itemId: line.itemId, qty: leftOn(line).toFixed() }));
-  const linesByItem = new Map(order.lines.map((line) => [line.itemId, line]));
+  const linesByItem = indexBy(order.lines, 'itemId');
   for (const [index, { itemId, qty }] of arrived.entries()) {
     const line = linesByItem.get(itemId);
     if (!line) throw notFound('Line', `lines.${index}.itemId`);

@@ -8,7 +8,7 @@ import { readableByCaller, withEmployee } from '../reviews/standing';
 import { requireBranch } from '../shared/access';
 import type { Context } from '../shared/context';
 import { listPage, mapPage } from '../shared/paging';
-import { anyOf, groupBy, hasRow, matching, own } from '../shared/rows';
+import { anyOf, groupBy, hasRow, idsOf, matching, own } from '../shared/rows';
 import { findPerson, followedByCaller } from './people';
 
 const TREND_LENGTH = 12;
@@ -57,7 +57,7 @@ export async function listTeam(ctx: Context, query: TeamQuery) {
   );
   const by = { searchText: employees.searchText, id: employees.id };
   const page = await listPage(ctx.db.select().from(employees), { where, by }, query);
-  const ids = page.items.map(({ id }) => id);
+  const ids = idsOf(page.items);
   const [scores, plans] = await Promise.all([scoresOf(ctx, ids), runningPlans(ctx, ids)]);
   const scoresByPerson = groupBy(scores, ({ employeeId }) => employeeId);
   return mapPage(page, (person) => ({

@@ -4,7 +4,7 @@ import { between, count, sql, type SQLWrapper } from 'drizzle-orm';
 import { attendance, members, sellerDays, shifts } from '../../db/schema';
 import { selectMembers } from '../members/membership';
 import type { BusinessContext } from '../shared/context';
-import { anyOf, own, total } from '../shared/rows';
+import { anyOf, idsOf, own, total } from '../shared/rows';
 
 export interface Worker {
   id: string;
@@ -94,7 +94,7 @@ export async function measurePeople(
   range: DayRange,
   sellers?: Set<string | null>,
 ): Promise<Map<string, Measured>> {
-  const [ids, userIds] = [people.map(({ id }) => id), userIdsOf(people)];
+  const [ids, userIds] = [idsOf(people), userIdsOf(people)];
   const [trade, cashUps, marks] = await Promise.all([
     tradeOf(ctx, userIds, range).then(byKey),
     cashUpsOf(ctx, userIds, range).then(byKey),

@@ -5,7 +5,7 @@ import { sql } from 'drizzle-orm';
 import { refused } from '../../failure';
 import { someNames } from '../notifications/notify';
 import type { Context } from '../shared/context';
-import { groupBy } from '../shared/rows';
+import { groupBy, indexBy } from '../shared/rows';
 import { qtyIn, type HeldStock } from '../stock/hold';
 
 interface Line {
@@ -37,7 +37,7 @@ async function readSinceCounted(ctx: Context, branchId: string, lines: readonly 
       exists (select from count_lines
         where ${ofLine(ctx, branchId)} and posted_at > line.counted_at) as recounted
     from ${asRows(lines)}`);
-  return new Map(rows.map((row) => [row.itemId, row]));
+  return indexBy(rows, 'itemId');
 }
 
 /** The moves dated before each line was counted, the one that arrived last first. */

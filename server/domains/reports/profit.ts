@@ -10,7 +10,7 @@ import { readChart } from '../accounts/read';
 import { can } from '../shared/access';
 import { money } from '../shared/amounts';
 import type { Context } from '../shared/context';
-import { anyOf, groupBy } from '../shared/rows';
+import { anyOf, groupBy, idsOf } from '../shared/rows';
 
 interface Amount {
   type: string;
@@ -31,7 +31,7 @@ function earningsOf(ctx: Context, amounts: readonly Amount[] = []) {
 export async function getProfitAndLoss(ctx: Context, query: PeriodQuery): Promise<ProfitAndLoss> {
   const types = can(ctx, ...seesProfit) ? ['income', 'expense'] : ['income'];
   const shown = (await readChart(ctx)).filter(({ type }) => types.includes(type));
-  const ids = shown.map(({ id }) => id);
+  const ids = idsOf(shown);
   const periods = chartPeriods(query.from, query.to);
 
   // One statement, so that the totals, the lines and the chart agree while tills sell.

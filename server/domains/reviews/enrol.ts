@@ -6,7 +6,7 @@ import { employedBetween, isActive } from '../employees/read';
 import { selectMembers, withOwnerRights } from '../members/membership';
 import { notify } from '../notifications/notify';
 import type { BusinessContext } from '../shared/context';
-import { anyOf, newId, own } from '../shared/rows';
+import { anyOf, indexBy, newId, own } from '../shared/rows';
 import { selfReviewNotice, toReviewers } from './reminders';
 import { selectRoster, type CycleRow, type RosterEntry } from './roster';
 import { blankReview } from './write';
@@ -25,7 +25,7 @@ async function loadStaff(ctx: BusinessContext, cycle: CycleRow) {
       .orderBy(employees.searchText),
     selectMembers(ctx).where(own(ctx, members, ne(members.status, 'removed'))),
   ]);
-  const byId = new Map(people.map((person) => [person.id, person]));
+  const byId = indexBy(people, 'id');
   const rights = new Map(accounts.map((each) => [each.userId, withOwnerRights(ctx, each)]));
   const opener = rights.get(cycle.by)?.permissions.includes('hr.review') ? cycle.by : null;
 
@@ -101,7 +101,7 @@ export async function enrolStaff(ctx: BusinessContext, cycle: CycleRow) {
       eq(reviews.period, cycle.period),
     ),
   ]);
-  const entries = new Map(roster.map((entry) => [entry.employeeId, entry]));
+  const entries = indexBy(roster, 'employeeId');
   const covered = staff.people.filter(
     ({ active, worked, branchId }) => active && worked && cycle.branchIds.includes(branchId),
   );

@@ -7,7 +7,7 @@ import { noAccess, notFound } from '../../failure';
 import { findBranch, worksIn } from '../shared/access';
 import type { Context } from '../shared/context';
 import { listPage } from '../shared/paging';
-import { anyOf, byId, groupBy, only, own } from '../shared/rows';
+import { anyOf, byId, groupBy, idsOf, only, own } from '../shared/rows';
 import { selectRoster, type CycleRow, type RosterEntry } from './roster';
 import { readableByCaller, withEmployee } from './standing';
 
@@ -29,7 +29,7 @@ export async function findCycle(ctx: Context, id: string) {
 }
 
 async function withCounts(ctx: Context, cycles: (CycleRow & { templateName: string })[]) {
-  const ids = cycles.map(({ id }) => id);
+  const ids = idsOf(cycles);
   const tallies = await ctx.db
     .select({ cycleId: reviews.cycleId, status: reviews.status, count: count() })
     .from(reviews)

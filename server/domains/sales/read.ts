@@ -7,7 +7,7 @@ import { Failure, notFound } from '../../failure';
 import { inBranches, requireBranch } from '../shared/access';
 import type { Context } from '../shared/context';
 import { listPage } from '../shared/paging';
-import { anyOf, groupBy, ifGiven, matching, nameOfUser, only, own } from '../shared/rows';
+import { anyOf, groupBy, idsOf, ifGiven, matching, nameOfUser, only, own } from '../shared/rows';
 
 const selectSales = (ctx: Context) =>
   ctx.db
@@ -21,7 +21,7 @@ const selectSales = (ctx: Context) =>
     .from(sales);
 
 async function withLines(ctx: Context, found: Awaited<ReturnType<typeof selectSales>>) {
-  const ids = found.map(({ id }) => id);
+  const ids = idsOf(found);
   const lines = await ctx.db
     .select()
     .from(saleLines)
@@ -78,13 +78,7 @@ async function answering(ctx: Context, q: string) {
       ? and(anyOf(sales.branchId, ctx.member.branchIds), eq(sales.number, Number(number)))
       : undefined,
     named.length > 0
-      ? and(
-          isNotNull(sales.customerId),
-          anyOf(
-            sales.customerId,
-            named.map(({ id }) => id),
-          ),
-        )
+      ? and(isNotNull(sales.customerId), anyOf(sales.customerId, idsOf(named)))
       : undefined,
   );
 }

@@ -79,6 +79,11 @@ export const nameOfUser = (tx: Transaction, userId: PgColumn) =>
     string | null
   >`(select name from ${members} where ${own(tx, members, eq(members.userId, userId))})`;
 
+export const idsOf = (rows: readonly { id: string }[]) => rows.map(({ id }) => id);
+
+export const indexBy = <Row, Field extends keyof Row>(rows: readonly Row[], field: Field) =>
+  new Map(rows.map((row) => [row[field], row]));
+
 export function groupBy<Row, Key>(rows: Iterable<Row>, keyOf: (row: Row) => Key) {
   const groups = new Map<Key, Row[]>();
   for (const row of rows) {

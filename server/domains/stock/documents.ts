@@ -5,7 +5,7 @@ import { notFound } from '../../failure';
 import { inBranches, requireBranch, worksIn } from '../shared/access';
 import type { Context } from '../shared/context';
 import { listPage } from '../shared/paging';
-import { anyOf, byId, groupBy, nameOfUser, only, own } from '../shared/rows';
+import { anyOf, byId, groupBy, idsOf, nameOfUser, only, own } from '../shared/rows';
 
 const selectReceipts = (ctx: Context) =>
   ctx.db
@@ -13,7 +13,7 @@ const selectReceipts = (ctx: Context) =>
     .from(stockReceipts);
 
 async function withLines<Receipt extends { id: string }>(ctx: Context, receipts: Receipt[]) {
-  const ids = receipts.map(({ id }) => id);
+  const ids = idsOf(receipts);
   const lines = await ctx.db
     .select()
     .from(stockReceiptLines)

@@ -9,7 +9,7 @@ import { items, stockLevels, stockMoves } from '../../db/schema';
 import { announceAlerts } from '../alerts/events';
 import { flagLevel, recordCrossings } from '../alerts/rule';
 import type { Context } from '../shared/context';
-import { newId, own } from '../shared/rows';
+import { idsOf, newId, own } from '../shared/rows';
 import { levelOf, qtyIn, qtyOverall, type HeldItem, type HeldLevel, type HeldStock } from './hold';
 
 export interface Move {
@@ -122,7 +122,7 @@ function saveLevels(ctx: Context, levels: HeldLevel[]) {
 }
 
 export async function saveCosts(ctx: Context, recosted: HeldItem[]) {
-  const ids = sql.param(recosted.map(({ id }) => id));
+  const ids = sql.param(idsOf(recosted));
   const costs = sql.param(recosted.map(({ cost }) => cost));
   await ctx.db
     .update(items)

@@ -7,7 +7,7 @@ import { requireOpenBranch } from '../shared/access';
 import { money, readAmount, roundMoney } from '../shared/amounts';
 import { audit } from '../shared/audit';
 import type { Context } from '../shared/context';
-import { newId } from '../shared/rows';
+import { indexBy, newId } from '../shared/rows';
 import { postJournal } from '../journals/post';
 import { getReceipt } from './documents';
 import { holdStock, lockAllStock } from './hold';
@@ -99,7 +99,7 @@ function markReversed(receipt: Receipt, asked: ReceiptReversal['lines']) {
       .filter(({ qty }) => qty.gt(ZERO));
   if (wanted.length === 0) throw refused('already_reversed', 'This has already been reversed');
 
-  const linesById = new Map(receipt.lines.map((line) => [line.id, line]));
+  const linesById = indexBy(receipt.lines, 'id');
   return wanted.map(({ lineId, qty }, index) => {
     const line = linesById.get(lineId);
     if (!line) throw notFound('Line', `lines.${index}.lineId`);
