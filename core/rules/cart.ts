@@ -1,6 +1,6 @@
 import { dec, divide, round, spread, sum, ZERO, type Decimal } from '../money';
 
-export interface CartLine {
+interface CartLine {
   qty: string;
   price: string;
   /** A percentage. */
@@ -51,15 +51,13 @@ export function priceCart<Line extends CartLine>(cart: Cart<Line>, places: numbe
   };
 }
 
-export type PricedCart<Line extends CartLine> = ReturnType<typeof priceCart<Line>>;
-
 function findExcessDiscount(left: Decimal[], saleDiscount: Decimal): string | null {
   const index = left.findIndex((amount) => amount.lt(ZERO));
   if (index >= 0) return `lines.${index}.discount`;
   return saleDiscount.gt(sum(left)) ? 'discount' : null;
 }
 
-export interface Tender {
+interface Tender {
   payment: 'cash' | 'card' | 'credit';
   cashAmount?: string | undefined;
   cardAmount?: string | undefined;

@@ -8,7 +8,7 @@ const ONE_OFF = 3;
 /** Demand drifts, so the days ahead swing more widely than those behind. */
 const DRIFT = 1.5;
 
-export interface Forecast {
+interface Forecast {
   dailyDemand: number;
   /** The whole units that last through the lead time as often as the service level asks. */
   reorderLevel: number;

@@ -2,7 +2,7 @@ import { dec, divide } from '../money';
 import { measureKinds, type Measure } from './review-facts';
 
 export const goalStatuses = ['open', 'on_track', 'reached', 'missed', 'dropped'] as const;
-export type GoalStatus = (typeof goalStatuses)[number];
+type GoalStatus = (typeof goalStatuses)[number];
 
 interface Aim {
   measure: Measure | null;

@@ -14,13 +14,13 @@ export const verdicts = [
 export type Verdict = (typeof verdicts)[number];
 export type Severity = Extract<Verdict, 'low' | 'out'>;
 
-export interface WatchedItem {
+interface WatchedItem {
   reorderLevel: string | null;
   tracked: boolean;
   archived: boolean;
 }
 
-export interface WatchedLevel {
+interface WatchedLevel {
   qty: string;
   /** The branch's own, or null for the item's. */
   reorderLevel: string | null;

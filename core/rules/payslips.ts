@@ -28,7 +28,7 @@ export const payPeriod = (
   places: business.decimals,
 });
 
-export interface Earner {
+interface Earner {
   salary: string;
   bonus: string;
   absentDays: number;

@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { dec, greatest, least, ZERO, type Decimal, type DecimalLike } from '../money';
 
 /** An item in one branch. */
-export interface Position {
+interface Position {
   qty: DecimalLike;
   reorderLevel: DecimalLike | null;
   targetLevel: DecimalLike | null;

@@ -18,7 +18,7 @@ export function weightedScoreOf(criteria: readonly { weight: string }[], ratings
 
 export const wholeScore = (weightedScore: DecimalLike) => round(weightedScore, 0).toNumber();
 
-export const meanScore = (scores: readonly DecimalLike[]) =>
+const meanScore = (scores: readonly DecimalLike[]) =>
   divide(sum(scores), scores.length, 2).toFixed(2);
 
 /** How a set of scores falls: their mean, and how many round to each of 1 to 5. */

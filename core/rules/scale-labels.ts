@@ -3,7 +3,7 @@ import type { ScaleLabels } from '../schemas/scale-labels';
 import { hasGtinCheckDigit } from './barcodes';
 import { lineGross } from './cart';
 
-export type ScaleLabel = { itemCode: string } & ({ qty: string } | { amount: string });
+type ScaleLabel = { itemCode: string } & ({ qty: string } | { amount: string });
 
 const withPlaces = (digits: string, places: number) => dec(`${digits}e-${places}`).toFixed();
 

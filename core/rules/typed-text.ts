@@ -57,7 +57,7 @@ export function setLocalDecimalSign(sign: DecimalSign | undefined) {
   localSign = sign;
 }
 
-export type TypedNumber = { value: string } | { fault: 'not_a_number' | 'ambiguous_number' };
+type TypedNumber = { value: string } | { fault: 'not_a_number' | 'ambiguous_number' };
 
 /**
  * Reads a number as people type it. A lone dot is the decimal sign, as it is in stored figures.

@@ -37,7 +37,6 @@ export const costCenter = z.object({
   name: z.string(),
   projectId: id.nullable(),
 });
-export type CostCenter = z.output<typeof costCenter>;
 
 export const newCostCenter = z.strictObject({ id, name: requiredText() });
 export type NewCostCenter = z.output<typeof newCostCenter>;

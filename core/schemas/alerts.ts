@@ -3,7 +3,7 @@ import { day, decimal, flag, id, instant, optionalText, quantity, searchQuery } 
 import { outlook } from './outlook';
 import { branchPageQuery, moveTypes, stockQuery } from './stock';
 
-export const alertStatuses = ['open', 'acknowledged', 'snoozed', 'ordered', 'resolved'] as const;
+const alertStatuses = ['open', 'acknowledged', 'snoozed', 'ordered', 'resolved'] as const;
 /** The kind of move, a change of settings, or an order that is no longer expected. */
 export const alertCauses = [
   ...moveTypes,
@@ -99,13 +99,12 @@ export const shortageRecord = z.object({
   /** The mean over its resolved alerts. */
   daysToResolve: decimal.nullable(),
 });
-export type ShortageRecord = z.output<typeof shortageRecord>;
 
 /** The transfer that an alert offers, to make or to ask for. */
 export const offeredTransfer = z.strictObject({ id, fromBranchId: id, qty: quantity });
 export type OfferedTransfer = z.output<typeof offeredTransfer>;
 
-export const requestStatuses = ['pending', 'accepted', 'declined', 'withdrawn'] as const;
+const requestStatuses = ['pending', 'accepted', 'declined', 'withdrawn'] as const;
 
 export const transferRequest = z.object({
   id,

@@ -36,7 +36,7 @@ export const journalSources = [
 ] as const;
 export type JournalSource = (typeof journalSources)[number];
 
-export const journalStatuses = ['draft', 'posted'] as const;
+const journalStatuses = ['draft', 'posted'] as const;
 
 const newJournalLine = z
   .strictObject({

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { amount, day, id, month, optionalText, percentage, problem, reason } from './common';
 import { interestMethod, loanMonths } from './loan-kinds';
 
-export const cashOrBank = z.enum(['cash', 'bank']);
+const cashOrBank = z.enum(['cash', 'bank']);
 const note = optionalText(500);
 
 const repaidBy = {

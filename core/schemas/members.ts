@@ -21,7 +21,7 @@ export type NewRole = z.output<typeof newRole>;
 export const roleChanges = newRole.omit({ id: true }).partial();
 export type RoleChanges = z.output<typeof roleChanges>;
 
-export const memberStatuses = ['invited', 'active', 'removed'] as const;
+const memberStatuses = ['invited', 'active', 'removed'] as const;
 
 export const member = z.object({
   id,

@@ -49,7 +49,6 @@ export const policy = z.object({
   /** The branch's level is set to the suggested one each day. */
   followsSuggestion: z.boolean(),
 });
-export type Policy = z.output<typeof policy>;
 
 const policyFields = z
   .strictObject({

@@ -16,8 +16,8 @@ import {
   unitPrice,
 } from './common';
 
-export const payments = ['cash', 'card', 'credit'] as const;
-export const saleStatuses = ['paid', 'open', 'overdue', 'void'] as const;
+const payments = ['cash', 'card', 'credit'] as const;
+const saleStatuses = ['paid', 'open', 'overdue', 'void'] as const;
 
 const newSaleLine = z.strictObject({
   itemId: id,
@@ -148,7 +148,6 @@ export const saleException = z.object({
   byName: z.string().nullable(),
   seenAt: instant.nullable(),
 });
-export type SaleException = z.output<typeof saleException>;
 
 export const exceptionQuery = pageQuery.extend({ branchId: id.optional(), seen: flag.optional() });
 export type ExceptionQuery = z.output<typeof exceptionQuery>;

@@ -20,7 +20,6 @@ export const stockLevel = z.object({
   qty: decimal,
   lowAlerted: z.boolean(),
 });
-export type StockLevel = z.output<typeof stockLevel>;
 
 export const moveTypes = [
   'sale',

@@ -1,10 +1,10 @@
 import type { Endpoint, ReplyOf, RequestOf } from '@erp/core/api/endpoint';
 import type { Page } from '@erp/core/schemas/common';
-import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { use } from 'react';
 import type { z } from 'zod';
 import { InViewContext } from '@/contexts/placement';
-import { send, write, type WriteRequest } from '@/services/api';
+import { send } from '@/services/api';
 import type { AnyRequest, RequestArgs } from '@/services/api/client';
 
 interface ReadOptions {
@@ -64,14 +64,6 @@ export function usePagedQuery<E extends ListEndpoint>(
   ...[request, options]: RequestArgs<RequestOf<E>, [options?: ReadOptions]>
 ) {
   return usePages(endpoint, request as AnyRequest | undefined, options);
-}
-
-/** `write`, for a screen that shows the state of the call. */
-export function useApiMutation<E extends Endpoint>(endpoint: E) {
-  return useMutation({
-    mutationFn: (request: WriteRequest<E>) =>
-      write(endpoint, ...([request] as RequestArgs<WriteRequest<E>>)),
-  });
 }
 
 export const isSearchable = ({ query }: Endpoint) =>

@@ -45,9 +45,9 @@ type ArabicFor<English> = {
     : Plural & { two: string; few: string };
 };
 
-export type Translate<Key extends string> = (key: Key, values?: Record<string, unknown>) => string;
+type Translate<Key extends string> = (key: Key, values?: Record<string, unknown>) => string;
 
-export interface AreaText<Key extends string> {
+interface AreaText<Key extends string> {
   /** For code outside components; a component calls `useText`, and so follows the language. */
   t: Translate<Key>;
   in: Record<Language, Translate<Key>>;

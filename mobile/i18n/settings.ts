@@ -4,7 +4,6 @@ export const settingsText = defineText('settings', {
   en: {
     title: 'Settings',
     business: 'Business',
-    account: 'Your account',
     details: 'Business details',
     detailsHelp: 'Name, tax, receipts and reminders',
     currencyHelp: 'Fixed once anything is in the books',
@@ -74,7 +73,6 @@ export const settingsText = defineText('settings', {
   ar: {
     title: 'الإعدادات',
     business: 'المنشأة',
-    account: 'حسابك',
     details: 'بيانات المنشأة',
     detailsHelp: 'الاسم والضريبة والإيصالات والتذكيرات',
     currencyHelp: 'تثبت بعد أول قيد في الدفاتر',

@@ -8,7 +8,7 @@ import { takeTurns } from './waiting';
 import { uploadOf, type LocalFile } from './uploads';
 
 /** A photo that is on this device and not yet on the server. */
-export interface WaitingPhoto {
+interface WaitingPhoto {
   /** Who picked it, and in which business. */
   memberId: string;
   itemId: string;

@@ -17,7 +17,7 @@ interface StoredPin {
   waitUntil: number;
 }
 
-export type PinVerdict = { is: 'right' | 'wrong' | 'blocked' } | { is: 'resting'; seconds: number };
+type PinVerdict = { is: 'right' | 'wrong' | 'blocked' } | { is: 'resting'; seconds: number };
 
 const keyOf = (userId: string) => `pin.${userId}`;
 const read = async (userId: string) =>

@@ -10,7 +10,7 @@ import type { Storage } from '../settings';
 import { writeArchive } from './archive';
 import { dump } from './dump';
 
-export type BackupOrder = Storage & { file: string };
+type BackupOrder = Storage & { file: string };
 
 /** Writes a consistent backup, whether or not a server is using the database. */
 export async function backUp({ databaseUrl, dataDir, file }: BackupOrder) {

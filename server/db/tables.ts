@@ -4,7 +4,7 @@ import * as schema from './schema';
 
 export type BusinessTable = PgTable & { businessId: PgColumn };
 
-export const allTables = Object.values<unknown>(schema).filter((value) => is(value, PgTable));
+const allTables = Object.values<unknown>(schema).filter((value) => is(value, PgTable));
 
 export const businessTables = allTables.filter(
   (table): table is BusinessTable => 'businessId' in table,

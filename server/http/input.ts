@@ -16,7 +16,7 @@ function faultsOf(error: z.ZodError): [field: string, message: string][] {
   );
 }
 
-export function parse<Output>(schema: z.ZodType<Output>, value: unknown): Output {
+function parse<Output>(schema: z.ZodType<Output>, value: unknown): Output {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
   const faults = faultsOf(result.error).slice(0, MAX_FIELDS_REPORTED);

@@ -7,7 +7,7 @@ import * as areas from './areas';
 export const checks = Object.values(areas).flat();
 const MAX_EXAMPLES = 5;
 
-export interface Breach {
+interface Breach {
   business: string;
   rule: string;
   examples: unknown[];

@@ -8,7 +8,7 @@ export interface Identity {
   mark?: string;
 }
 
-export type KnownRecord = Identity & { id: string };
+type KnownRecord = Identity & { id: string };
 
 export interface Match {
   id: string;

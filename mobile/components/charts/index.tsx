@@ -1,7 +1,7 @@
 import { Circle, G, Polyline, Rect } from 'react-native-svg';
 import { ChartFrame, type ChartProps } from './ChartFrame';
 
-export type { ChartProps, Series } from './ChartFrame';
+export type { Series } from './ChartFrame';
 
 const MOST_DOTS = 16;
 const WIDEST_BAR = 28;

@@ -72,7 +72,7 @@ export function useApiForm<E extends BodyEndpoint>(endpoint: E, options: ApiForm
   return { ...form, hasUnsaved, access: endpoint.access };
 }
 
-export interface LocalFormOptions<Schema extends z.ZodType> extends FormOptions<z.input<Schema>> {
+interface LocalFormOptions<Schema extends z.ZodType> extends FormOptions<z.input<Schema>> {
   /** What it throws is shown in the form. */
   onSubmit: (values: z.output<Schema>) => unknown;
 }

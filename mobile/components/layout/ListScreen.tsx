@@ -38,14 +38,14 @@ import {
 import { Panes } from './Panes';
 import { Screen, usePullToRefresh, type ScreenProps } from './Screen';
 
-export interface ListFilter<E extends ListEndpoint> {
+interface ListFilter<E extends ListEndpoint> {
   label: string;
   query?: Partial<z.input<NonNullable<E['query']>>>;
   /** Said when the filter finds nothing. */
   empty?: EmptyProps;
 }
 
-export interface ListScreenProps<E extends ListEndpoint> extends Omit<
+interface ListScreenProps<E extends ListEndpoint> extends Omit<
   ScreenProps,
   'children' | 'scroll' | 'onRefresh'
 > {

@@ -8,7 +8,7 @@ import { Button, IconButton, Notice } from '../ui';
 import { Viewfinder } from './Viewfinder';
 
 /** Opens the camera for one code. Resolves with nothing if it is closed first. */
-export const scanCode = (title = commonText.t('scan')) =>
+const scanCode = (title = commonText.t('scan')) =>
   present<string>((close) => (
     <Dialog title={title} onClose={close}>
       <Viewfinder onCode={close} />
@@ -16,7 +16,7 @@ export const scanCode = (title = commonText.t('scan')) =>
   ));
 
 /** What became of a code, said beside the camera. */
-export interface ScanOutcome {
+interface ScanOutcome {
   text: string;
   failed?: boolean;
 }

@@ -14,7 +14,7 @@ export function useInk(ink?: Ink) {
   return ink ? tones[ink].text : colors.text;
 }
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
   tone?: Ink;
   weight?: Weight;

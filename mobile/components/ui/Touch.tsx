@@ -29,7 +29,7 @@ export function useAction(action?: Action) {
   return { busy, run: () => void run() };
 }
 
-export interface TouchProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
+interface TouchProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
   onPress?: Action;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;

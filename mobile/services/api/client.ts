@@ -4,7 +4,7 @@ import type { Tokens } from '@erp/core/schemas/auth';
 import axios from 'axios';
 import { ApiError, hasStatus, isUnreachable, toApiError } from './errors';
 
-export const CALL_TIMEOUT_MS = 15_000;
+const CALL_TIMEOUT_MS = 15_000;
 
 export interface CallOptions {
   signal?: AbortSignal;
@@ -35,7 +35,7 @@ export interface TokenVault {
   write(tokens: Tokens | null): Promise<void>;
 }
 
-export interface ClientOptions {
+interface ClientOptions {
   /** The server's address, without `/api`. */
   address: () => string;
   vault?: TokenVault;

@@ -3,7 +3,7 @@ import { ApiError } from '../api/errors';
 import { kinds, type Entry } from './entries';
 import type { Surroundings } from './surroundings';
 
-export type Outcome =
+type Outcome =
   | { is: 'posted'; reply: unknown }
   | { is: 'refused'; error: ApiError }
   | { is: 'signedOut' }

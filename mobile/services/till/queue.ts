@@ -138,5 +138,3 @@ export function createQueue(
     },
   };
 }
-
-export type Queue = ReturnType<typeof createQueue>;

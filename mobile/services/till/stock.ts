@@ -28,7 +28,7 @@ export const stockOnHand = (levels: Levels, queued: Map<string, Decimal>) =>
         dec(levels.qty(itemId, branchId)).minus(queued.get(placeOf(itemId, branchId)) ?? ZERO)
     : undefined;
 
-export type StockOnHand = ReturnType<typeof stockOnHand>;
+type StockOnHand = ReturnType<typeof stockOnHand>;
 
 /** The items of which the branch has less than the lines take, with the branches that have them. */
 export function shortagesIn(

@@ -16,7 +16,7 @@ export async function signIn(tokens = shop.tokens) {
   await openSession(tokens);
 }
 
-export async function readsFinished() {
+async function readsFinished() {
   await waitFor(() => expect(queryClient.isFetching()).toBe(0), { timeout: 30_000, interval: 10 });
   await act(() => new Promise((resolve) => setTimeout(resolve)));
 }

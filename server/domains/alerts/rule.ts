@@ -11,7 +11,7 @@ import { announceAlerts, isUnresolved, recordEvents } from './events';
 import { tellStockStaff, type AlertNews } from './tell';
 
 /** A level whose alert must be raised (from null), resolved (to null) or change its severity. */
-export interface Crossing {
+interface Crossing {
   item: HeldItem;
   level: HeldLevel;
   from: Severity | null;

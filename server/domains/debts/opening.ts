@@ -9,7 +9,7 @@ import { money } from '../shared/amounts';
 import type { Context } from '../shared/context';
 import { newId } from '../shared/rows';
 
-export interface OpeningDebt {
+interface OpeningDebt {
   customerId: string;
   /** Above zero, in the currency's decimals. */
   amount: Decimal;

@@ -12,7 +12,7 @@ import type { Context } from '../shared/context';
 import { tellOf } from './notices';
 import type { LoanRow } from './rows';
 
-export interface NewEntry extends Effect {
+interface NewEntry extends Effect {
   id: string;
   kind: LoanEntryKind;
   /** By default it follows from the balance. */

@@ -21,7 +21,7 @@ export const withEmployee = (tx: Transaction) =>
 // Conditions on `reviews` joined with `employees`.
 
 /** A review belongs to the branch where it was made, and follows its subject to a new one. */
-export const inCallersBranches = ({ member: { branchIds } }: Context) =>
+const inCallersBranches = ({ member: { branchIds } }: Context) =>
   sql<boolean>`(${anyOf(reviews.branchId, branchIds)} or ${anyOf(employees.branchId, branchIds)})`;
 
 export function handledByCaller(ctx: Context) {

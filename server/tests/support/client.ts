@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { routes } from '../../routes';
 
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor({ status, body }, { method, path }) {
     super();
     Object.assign(this, { status, call: `${method} ${path}` }, body.error);
