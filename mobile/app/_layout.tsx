@@ -15,7 +15,7 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
   return <Failed error={error} onRetry={retry} />;
 }
 
-export default function RootLayout() {
+export default function AppRoot() {
   const [started, setStarted] = useState(false);
   useEffect(() => {
     void startUp().finally(() => {

@@ -1,4 +1,4 @@
-import { CustomerDetail } from '@/components/customers/CustomerDetail';
+import { CustomerAccount } from '@/components/customers/CustomerAccount';
 import { withRouteId } from '@/components/layout';
 
-export default withRouteId(CustomerDetail);
+export default withRouteId(CustomerAccount);

@@ -1,1 +1,1 @@
-export { PaymentDetail as default } from '@/components/customers/PaymentDetail';
+export { DebtPaymentDetail as default } from '@/components/customers/DebtPaymentDetail';

@@ -12,7 +12,7 @@ import { useText } from '@/i18n';
 import { accountLabel, accountOption, accountsText } from '@/i18n/accounts';
 import { commonText } from '@/i18n/common';
 import { write } from '@/services/api';
-import { useChart } from './useChart';
+import { useAccountTree } from './useAccountTree';
 
 /** Every account but this one and those under it. */
 function possibleParents(chart: AccountNode[], account?: Account) {
@@ -79,7 +79,7 @@ function Editor({ chart, account }: { chart: AccountNode[]; account?: Account })
 function WithChart({ account }: { account?: Account }) {
   const title = useText(accountsText)(account ? 'edit' : 'new');
   return (
-    <LoadedScreen title={title} access={accountsApi.create} query={useChart()}>
+    <LoadedScreen title={title} access={accountsApi.create} query={useAccountTree()}>
       {(chart) => <Editor chart={chart} account={account} />}
     </LoadedScreen>
   );

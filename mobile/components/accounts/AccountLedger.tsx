@@ -9,7 +9,7 @@ import { accountLabel, accountsText } from '@/i18n/accounts';
 import { dotted } from '@/i18n/format';
 import { describePeriod } from '../reports/period';
 import { Entries } from './Entries';
-import { useBooksBranchId, useChart } from './useChart';
+import { useBooksBranchId, useAccountTree } from './useAccountTree';
 
 /** An account's entries. Opened from a report, it keeps to that report's days. */
 export function AccountLedger() {
@@ -17,7 +17,7 @@ export function AccountLedger() {
   const format = useFormat();
   const { id, from, to } = useLocalSearchParams<{ id: string; from?: string; to?: string }>();
   const request = { params: { id }, query: { from, to, branchId: useBooksBranchId() } };
-  const group = useChart().data?.find((node) => node.account.id === id && node.hasChildren);
+  const group = useAccountTree().data?.find((node) => node.account.id === id && node.hasChildren);
 
   return (
     <DetailScreen

@@ -12,7 +12,7 @@ import { useFormat } from '@/hooks';
 import { useText } from '@/i18n';
 import { accountLabel, accountsText } from '@/i18n/accounts';
 import { commonText } from '@/i18n/common';
-import { useChart } from './useChart';
+import { useAccountTree } from './useAccountTree';
 
 const DEEPEST_INDENT = 4;
 
@@ -42,7 +42,7 @@ function AccountRow({ account, depth, hasChildren, total }: AccountNode) {
 export function AccountTree() {
   const t = useText(accountsText);
   const common = useText(commonText);
-  const chart = useChart();
+  const chart = useAccountTree();
   const [typed, setTyped] = useState('');
   const words = searchWords(typed);
   const found = chart.data?.filter(({ account: { code, name } }) =>

@@ -7,7 +7,7 @@ import { useText } from '@/i18n';
 import { accountLabel, accountsText } from '@/i18n/accounts';
 import { commonText } from '@/i18n/common';
 import { Entries } from './Entries';
-import { useBooksBranchId } from './useChart';
+import { useBooksBranchId } from './useAccountTree';
 
 const nameField = () => ({ name: 'name' as const, label: commonText.t('name'), autoFocus: true });
 

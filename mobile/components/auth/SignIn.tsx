@@ -9,7 +9,7 @@ import { activeProfile, useSessions } from '@/services/sessions';
 import { AuthCard } from './AuthCard';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
-import { LanguageSwitch } from './LanguageSwitch';
+import { LanguageChoice } from './LanguageChoice';
 import { ServerAddress } from './ServerAddress';
 
 const goToTill = () => router.dismissTo('/pos');
@@ -35,7 +35,7 @@ export function SignIn() {
     <AuthCard title={common('appName')} text={t('signInHelp')}>
       <ReturningSellers />
       <EmailStep email={email} onSent={(address) => setProgress({ email: address, sent: true })} />
-      <LanguageSwitch />
+      <LanguageChoice />
       <ServerAddress />
     </AuthCard>
   );

@@ -6,7 +6,7 @@ export type { Series } from './ChartFrame';
 const MOST_DOTS = 16;
 const WIDEST_BAR = 28;
 
-export function LineChart(props: ChartProps) {
+export function LinePlot(props: ChartProps) {
   return (
     <ChartFrame {...props}>
       {({ series }) =>
@@ -30,7 +30,7 @@ export function LineChart(props: ChartProps) {
   );
 }
 
-export function BarChart(props: ChartProps) {
+export function BarPlot(props: ChartProps) {
   return (
     <ChartFrame {...props}>
       {({ series, step, zeroY }) => {

@@ -7,7 +7,7 @@ import { useFormat } from '@/hooks';
 import { useText } from '@/i18n';
 import { commonText } from '@/i18n/common';
 import { customersText, phoneLabel } from '@/i18n/customers';
-import { CustomerDetail } from './CustomerDetail';
+import { CustomerAccount } from './CustomerAccount';
 import { askCustomer } from './prompts';
 
 export function CustomerList() {
@@ -35,7 +35,7 @@ export function CustomerList() {
         pill: overdue && { label: t('overdue'), tone: 'bad' },
         href: `/customers/${id}`,
       })}
-      pane={({ id }) => <CustomerDetail id={id} />}
+      pane={({ id }) => <CustomerAccount id={id} />}
       create={{ label: t('new'), access: customersApi.create, onPress: () => askCustomer() }}
       empty={{ icon: 'account-cash-outline', title: t('none'), text: t('noneHelp') }}
     />

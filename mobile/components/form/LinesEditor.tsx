@@ -14,10 +14,10 @@ import { Actions, Column } from '../ui';
 import { asText } from './body';
 import { LineRow } from './LineRow';
 
-type LineItem = Pick<StockedItem, 'id' | 'name'> & Partial<StockedItem>;
+type ItemOnLine = Pick<StockedItem, 'id' | 'name'> & Partial<StockedItem>;
 
 /** The item, its id under `itemKey`, and a text for each column. */
-export type ItemLine = { _item: LineItem } & Record<string, unknown>;
+export type ItemLine = { _item: ItemOnLine } & Record<string, unknown>;
 
 export interface LineColumn {
   name: string;
@@ -34,7 +34,7 @@ export interface LinesOptions {
   /** Narrows the items on offer. */
   itemFilter?: z.input<typeof itemQuery>;
   /** Under an item's name, such as its stock. */
-  describe?: (item: LineItem) => string | undefined;
+  describe?: (item: ItemOnLine) => string | undefined;
 }
 
 interface LinesEditorProps extends LinesOptions {

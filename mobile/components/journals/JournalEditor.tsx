@@ -15,7 +15,7 @@ import { commonText } from '@/i18n/common';
 import { describeIssue } from '@/i18n/errors';
 import { journalsText } from '@/i18n/journals';
 import { write } from '@/services/api';
-import { useChart } from '../accounts/useChart';
+import { useAccountTree } from '../accounts/useAccountTree';
 import { draftSaver } from './draft-saver';
 import { blankLine, JournalLines, type TypedLine } from './JournalLines';
 
@@ -129,7 +129,7 @@ function Editor({ chart, draft }: { chart: AccountNode[]; draft?: Journal }) {
 function WithChart({ draft }: { draft?: Journal }) {
   const title = useText(journalsText)(draft ? 'edit' : 'new');
   return (
-    <LoadedScreen title={title} access={journalsApi.create} query={useChart()}>
+    <LoadedScreen title={title} access={journalsApi.create} query={useAccountTree()}>
       {(chart) => <Editor chart={chart} draft={draft} />}
     </LoadedScreen>
   );

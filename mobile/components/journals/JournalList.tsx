@@ -8,7 +8,7 @@ import { useFormat } from '@/hooks';
 import { useText } from '@/i18n';
 import { commonText } from '@/i18n/common';
 import { journalsText } from '@/i18n/journals';
-import { useBooksBranchId } from '../accounts/useChart';
+import { useBooksBranchId } from '../accounts/useAccountTree';
 import { usualPeriods, type Period } from '../reports/period';
 import { PeriodPicker } from '../reports/PeriodPicker';
 import { JournalDetail } from './JournalDetail';

@@ -2,7 +2,7 @@ import { loansApi } from '@erp/core/api/loans';
 import { sum } from '@erp/core/money';
 import type { LoanOverview, LoanView } from '@erp/core/schemas/loans';
 import { router } from 'expo-router';
-import { BarChart } from '@/components/charts';
+import { BarPlot } from '@/components/charts';
 import { BranchSwitch, DetailScreen } from '@/components/layout';
 import {
   Card,
@@ -94,7 +94,7 @@ function Expected({ expected }: LoanOverview) {
   return (
     <Section title={t('expected')}>
       <Card>
-        <BarChart
+        <BarPlot
           label={t('expected')}
           labels={expected.map(({ month }) => format.shortMonth(month))}
           series={[{ name: t('expected'), values }]}

@@ -1,6 +1,6 @@
 import { projectStock } from '@erp/core/rules/low-stock';
 import type { Standing } from '@erp/core/schemas/outlook';
-import { LineChart, type Series } from '@/components/charts';
+import { LinePlot, type Series } from '@/components/charts';
 import { chartColors, colors } from '@/constants/tokens';
 import { useFormat } from '@/hooks';
 import { useText } from '@/i18n';
@@ -22,5 +22,5 @@ export function StockChart({ standing }: { standing: Standing }) {
     const values = dates.map(() => reorderLevel);
     series.push({ name: t('reorderLevel'), values, color: chartColors[2], dashed: true });
   }
-  return <LineChart label={t('chart')} labels={dates.map(format.shortDay)} series={series} />;
+  return <LinePlot label={t('chart')} labels={dates.map(format.shortDay)} series={series} />;
 }

@@ -5,7 +5,7 @@ import { daysOfPeriod } from '@erp/core/rules/review-periods';
 import type { Performance } from '@erp/core/schemas/performance';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { LineChart } from '@/components/charts';
+import { LinePlot } from '@/components/charts';
 import { DetailScreen, PagedRows } from '@/components/layout';
 import { PeriodPicker } from '@/components/reviews/PeriodPicker';
 import { useReviewRow } from '@/components/reviews/useReviewRow';
@@ -44,7 +44,7 @@ function Trend({ trend }: Pick<Performance, 'trend'>) {
           {trend.at(-1)?.weightedScore}
         </Text>
       </Inline>
-      <LineChart
+      <LinePlot
         label={t('trend')}
         max={5}
         labels={trend.map(({ period }) => endOf(period))}

@@ -1,7 +1,7 @@
 import { reportsApi } from '@erp/core/api/reports';
 import { dec } from '@erp/core/money';
 import type { PeriodQuery, ProfitAndLoss } from '@erp/core/schemas/reports';
-import { BarChart } from '@/components/charts';
+import { BarPlot } from '@/components/charts';
 import { LongRows } from '@/components/layout';
 import { Card, Column, Fact, Loaded, Section } from '@/components/ui';
 import { chartColors } from '@/constants/tokens';
@@ -78,7 +78,7 @@ export function ProfitReport(scope: PeriodQuery) {
               )}
             </Column>
             {report.lines.length > 0 && (
-              <BarChart
+              <BarPlot
                 label={t('profitAndLoss')}
                 labels={report.series.map(({ period }) => periodLabel(format, period))}
                 series={sidesOf(report).map(({ name }) => ({

@@ -6,7 +6,7 @@ import { useCan, useFormat } from '@/hooks';
 import { useText } from '@/i18n';
 import { reportsText } from '@/i18n/reports';
 import { queryClient } from '@/services/query-client';
-import { useBooksBranchId } from '../accounts/useChart';
+import { useBooksBranchId } from '../accounts/useAccountTree';
 import { usualPeriods, type Period } from './period';
 import { PeriodPicker } from './PeriodPicker';
 import { ProfitReport } from './ProfitReport';

@@ -1,5 +1,5 @@
 import { meApi } from '@erp/core/api/auth';
-import { LanguageSwitch } from '@/components/auth/LanguageSwitch';
+import { LanguageChoice } from '@/components/auth/LanguageChoice';
 import { promptForm } from '@/components/form';
 import { Screen } from '@/components/layout';
 import { confirm } from '@/components/overlays';
@@ -58,7 +58,7 @@ export function Settings() {
           href="/settings/businesses"
         />
       </Rows>
-      <LanguageSwitch />
+      <LanguageChoice />
       {can('admin') && (
         <Section title={t('business')}>
           <Rows>

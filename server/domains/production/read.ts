@@ -10,7 +10,7 @@ import { listPage } from '../shared/paging';
 import { anyOf, byId, ifGiven, own } from '../shared/rows';
 import { materialsFor, namedMaterials } from './boms';
 
-export type OrderRow = RowOf<typeof workOrders>;
+export type WorkOrderRow = RowOf<typeof workOrders>;
 
 const selectOrders = (ctx: Context) =>
   ctx.db
@@ -33,7 +33,7 @@ export function listWorkOrders(ctx: Context, query: WorkOrderQuery) {
 }
 
 /** A draft follows the item's bill of materials; from its release on, an order has its own copy. */
-export async function needsOf(ctx: Context, order: OrderRow) {
+export async function needsOf(ctx: Context, order: WorkOrderRow) {
   const materials = await (order.status === 'draft'
     ? materialsFor(ctx, order.finishedItemId)
     : namedMaterials(ctx, workOrderLines, eq(workOrderLines.workOrderId, order.id)));

@@ -13,9 +13,9 @@ import { holdStock } from '../stock/hold';
 import { moveStock, type Move } from '../stock/move';
 import { requireEnough, trackedItem } from '../stock/shortages';
 import { announceProduction } from './boms';
-import { getWorkOrder, needsOf, type OrderRow } from './read';
+import { getWorkOrder, needsOf, type WorkOrderRow } from './read';
 
-function saveOrder(ctx: Context, order: OrderRow) {
+function saveOrder(ctx: Context, order: WorkOrderRow) {
   const cost = (field: 'labourCost' | 'overheadCost' | 'materialCost') =>
     money(ctx, readAmount(ctx, order[field], field));
   ctx.stage.upsert(workOrders, [

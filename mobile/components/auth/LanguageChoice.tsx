@@ -5,7 +5,7 @@ import { chooseLanguage } from '@/services/language';
 
 const options = (['en', 'ar'] as const).map((value) => ({ value, label: languageNames[value] }));
 
-export function LanguageSwitch() {
+export function LanguageChoice() {
   const t = useText(authText);
   return (
     <Segments

@@ -8,7 +8,7 @@ import { useText } from '@/i18n';
 import { commonText } from '@/i18n/common';
 import { customersText, debtLabel, methodLabel } from '@/i18n/customers';
 
-export function PaymentDetail() {
+export function DebtPaymentDetail() {
   const t = useText(customersText);
   const common = useText(commonText);
   const format = useFormat();

@@ -10,7 +10,7 @@ export function useBooksBranchId() {
 }
 
 /** The whole chart of accounts as a tree. */
-export function useChart() {
+export function useAccountTree() {
   const pages = usePagedQuery(
     accountsApi.list,
     { query: { branchId: useBooksBranchId(), limit: 500 } },

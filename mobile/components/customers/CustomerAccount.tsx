@@ -117,7 +117,7 @@ function Payments({ customerId }: { customerId: string }) {
   );
 }
 
-export function CustomerDetail({ id }: { id: string }) {
+export function CustomerAccount({ id }: { id: string }) {
   const t = useText(customersText);
   const format = useFormat();
   const can = useCan();
