@@ -9,6 +9,6 @@ export const dashboardApi = {
     access: 'member',
     query: dashboardQuery,
     reply: dashboard,
-    topics: ['sales', 'items', 'stock', 'alerts', 'books'],
+    topics: ['sales', 'items', 'stock', 'alerts', 'books', 'staff', 'projects', 'production'],
   }),
 };

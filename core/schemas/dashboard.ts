@@ -15,6 +15,10 @@ export const dashboard = z.object({
   overdueDebts: guarded(z.object({ total: decimal, count: z.int() }), ...seesDebts),
   /** This calendar month's, for those who may see both reports and profit. */
   monthProfit: earnings.optional(),
+  /** These three are for the staff who do that work. The Owner's figures are those above. */
+  attendance: z.object({ marked: z.int(), staff: z.int() }).optional(),
+  unpaidCertificates: z.object({ total: decimal, count: z.int() }).optional(),
+  openWorkOrders: z.int().optional(),
   /** What a new business does next; null after its first sale. */
   nextStep: z.enum(['add_item', 'receive_stock', 'sell']).nullable(),
 });

@@ -45,8 +45,10 @@ export interface AppModule {
   icon: IconName;
   group: (typeof moduleGroups)[number];
   access: Access;
-  /** Offers it as a tab, with its route in `app/(tabs)`. A member gets their four lowest ranks. */
-  tabRank?: number;
+  /** Offers it as a tab, with its route in `app/(tabs)`. A member gets their three lowest ranks. */
+  tabRank?: number | 'always';
+  /** Whose daily work it is, where others may only look. Their own work comes first. */
+  tabFor?: Access;
   /** For a title that is too long for a tab. */
   tabTitle?: () => string;
 }
@@ -68,7 +70,8 @@ export const modules: AppModule[] = [
     icon: 'receipt-text-outline',
     group: 'sell',
     access: seesSales,
-    tabRank: 30,
+    tabRank: 15,
+    tabFor: ['pos.sell', 'pos.return', 'pos.void'],
   },
   {
     href: '/returns',
@@ -80,7 +83,7 @@ export const modules: AppModule[] = [
   {
     href: '/shifts',
     title: () => shiftsText.t('title'),
-    icon: 'cash-multiple',
+    icon: 'cash-clock',
     group: 'sell',
     access: seesSales,
   },
@@ -108,6 +111,7 @@ export const modules: AppModule[] = [
     group: 'stock',
     access: seesStock,
     tabRank: 20,
+    tabFor: ['pos.sell', ...movesStock],
   },
   {
     href: '/alerts',
@@ -116,6 +120,7 @@ export const modules: AppModule[] = [
     group: 'stock',
     access: watchesStock,
     tabRank: 35,
+    tabFor: movesStock,
   },
   {
     href: '/orders',
@@ -148,7 +153,8 @@ export const modules: AppModule[] = [
     icon: 'chart-box-outline',
     group: 'money',
     access: [...seesReports, ...seesProfit],
-    tabRank: 42,
+    tabRank: 48,
+    tabFor: seesReports,
   },
   {
     href: '/accounts',
@@ -163,6 +169,7 @@ export const modules: AppModule[] = [
     icon: 'book-open-outline',
     group: 'money',
     access: ['acct.post'],
+    tabRank: 46,
   },
 
   // People
@@ -211,6 +218,7 @@ export const modules: AppModule[] = [
     icon: 'star-check-outline',
     group: 'people',
     access: 'member',
+    tabRank: 95,
   },
 
   // Projects and production
@@ -252,6 +260,6 @@ export const modules: AppModule[] = [
     icon: 'cog-outline',
     group: 'business',
     access: 'member',
-    tabRank: 15,
+    tabRank: 'always',
   },
 ];

@@ -1,3 +1,4 @@
+import { WorkInHand } from '@/components/dashboard/WorkInHand';
 import { DeletionBanner } from '@/components/deletion/DeletionBanner';
 import { LowStockFigure } from '@/components/alerts/LowStockFigure';
 import { InboxButton } from '@/components/inbox/InboxButton';
@@ -12,7 +13,7 @@ import { SecuritySection } from '@/components/settings/SecuritySection';
 import { KeepInStep } from '@/components/sync/KeepInStep';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { ScaleLabelSetting } from '@/components/till/ScaleLabelSetting';
-import { ReviewsFigure } from '@/components/reviews/ToDo';
+import { OwnTasks, ReviewsFigure } from '@/components/reviews/ToDo';
 import type { Slots } from '@/contexts/slots';
 
 /** What the areas add to the frame. Each is mounted only while a member is signed in. */
@@ -24,6 +25,7 @@ export const slots: Slots = {
   background: [KeepInStep, SendPhotos, PhoneNotifier],
 
   dashboardFigures: [
+    WorkInHand,
     LowStockFigure,
     OverdueFigure,
     ProfitFigure,
@@ -31,7 +33,7 @@ export const slots: Slots = {
     WaitingLoansFigure,
   ],
 
-  dashboardCards: [],
+  dashboardCards: [OwnTasks],
 
   itemSections: [ItemOutlook, ItemPhoto],
 

@@ -13,15 +13,45 @@ import { useReviewRow } from './useReviewRow';
 
 const useReviewsToDo = () => usePagedQuery(reviewsApi.list, { query: { toDo: true, limit: 8 } });
 
-/** Everything that waits for the caller, as employee, colleague, reviewer or approver. */
-export function useTasks() {
+const when = (
+  format: ReturnType<typeof useFormat>,
+  { period, dueDate: due, status }: ReviewSummary,
+) =>
+  dotted(periodLabel(format, period), due && status === 'draft' && reviewsText.t('due', { due }));
+
+const waitsForMe = ({ status, selfReview, selfSubmittedAt }: ReviewSummary) =>
+  status === 'shared' || (status === 'draft' && selfReview && !selfSubmittedAt);
+
+/** What waits for the caller as employee or colleague. */
+function useOwnTasks() {
   const t = useText(reviewsText);
+  const format = useFormat();
+  const mine = usePagedQuery(reviewsApi.mine);
+  const asked = usePagedQuery(feedbackApi.mine);
+  const tasks = [
+    ...(mine.data ?? []).filter(waitsForMe).map((review): RowProps => ({
+      icon: review.sharedAt ? 'email-open-outline' : 'account-edit-outline',
+      title: t(review.sharedAt ? 'readYours' : 'writeSelf'),
+      subtitle: when(format, review),
+      href: `/reviews/${review.id}`,
+    })),
+    ...(asked.data ?? []).map(({ id, employeeName: name, reviewerName }): RowProps => ({
+      icon: 'comment-account-outline',
+      title: t('feedbackOn', { name }),
+      subtitle: reviewerName,
+      href: `/reviews/feedback/${id}`,
+    })),
+  ];
+  return { tasks, isLoading: mine.isLoading || asked.isLoading };
+}
+
+/** Everything that waits for the caller, as reviewer and approver too. */
+export function useTasks() {
   const outcomes = useText(outcomesText);
   const format = useFormat();
   const reviewRow = useReviewRow('person');
+  const own = useOwnTasks();
   const assigned = useReviewsToDo();
-  const mine = usePagedQuery(reviewsApi.mine);
-  const asked = usePagedQuery(feedbackApi.mine);
   const proposed = usePagedQuery(
     awardsApi.list,
     { query: { status: 'proposed', limit: 3 } },
@@ -29,32 +59,18 @@ export function useTasks() {
   );
   const awards = proposed.data ?? [];
 
-  const when = ({ period, dueDate: due, status }: ReviewSummary) =>
-    dotted(periodLabel(format, period), due && status === 'draft' && t('due', { due }));
-  const ownTask = (review: ReviewSummary): RowProps => ({
-    icon: review.sharedAt ? 'email-open-outline' : 'account-edit-outline',
-    title: t(review.sharedAt ? 'readYours' : 'writeSelf'),
-    subtitle: when(review),
-    href: `/reviews/${review.id}`,
-  });
   function reviewerTask(review: ReviewSummary): RowProps {
     const row = reviewRow(review);
     const merelyDue = row.pill && row.pill.tone === 'warning';
-    return { ...row, icon: 'star-outline', subtitle: when(review), pill: !merelyDue && row.pill };
+    return {
+      ...row,
+      icon: 'star-outline',
+      subtitle: when(format, review),
+      pill: !merelyDue && row.pill,
+    };
   }
-  const waitsForMe = ({ status, selfReview, selfSubmittedAt }: ReviewSummary) =>
-    status === 'shared' || (status === 'draft' && selfReview && !selfSubmittedAt);
 
-  const tasks: RowProps[] = [
-    ...(mine.data ?? []).filter(waitsForMe).map(ownTask),
-    ...(asked.data ?? []).map(({ id, employeeName: name, reviewerName }): RowProps => ({
-      icon: 'comment-account-outline',
-      title: t('feedbackOn', { name }),
-      subtitle: reviewerName,
-      href: `/reviews/feedback/${id}`,
-    })),
-    ...(assigned.data ?? []).map(reviewerTask),
-  ];
+  const tasks = [...own.tasks, ...(assigned.data ?? []).map(reviewerTask)];
   if (awards.length > 0) {
     const subtitle = format.list([...new Set(awards.map((award) => award.employeeName))]);
     tasks.unshift({
@@ -64,8 +80,21 @@ export function useTasks() {
       href: '/reviews/awards',
     });
   }
-  const loading = [assigned, mine, asked, proposed].some((query) => query.isLoading);
+  const loading = [assigned, own, proposed].some((query) => query.isLoading);
   return { tasks, loading, showMore: assigned.hasNextPage && assigned.fetchNextPage };
+}
+
+const TaskRows = ({ tasks }: { tasks: RowProps[] }) => (
+  <Rows>
+    {tasks.map((task) => (
+      <Row key={JSON.stringify(task.href)} iconTone="warning" {...task} />
+    ))}
+  </Rows>
+);
+
+export function OwnTasks() {
+  const { tasks } = useOwnTasks();
+  return tasks.length > 0 && <TaskRows tasks={tasks} />;
 }
 
 export function ToDo({ tasks, showMore }: ReturnType<typeof useTasks>) {
@@ -74,11 +103,7 @@ export function ToDo({ tasks, showMore }: ReturnType<typeof useTasks>) {
   if (tasks.length === 0) return null;
   return (
     <Section title={t('toDo')}>
-      <Rows>
-        {tasks.map((task) => (
-          <Row key={JSON.stringify(task.href)} iconTone="warning" {...task} />
-        ))}
-      </Rows>
+      <TaskRows tasks={tasks} />
       {showMore && <Button kind="plain" small label={common('showMore')} onPress={showMore} />}
     </Section>
   );

@@ -1,5 +1,13 @@
 import { firstDayOf, lastDayOf, monthOf } from '@erp/core/calendar';
-import { seesDebts, seesProfit, seesReports, seesSales, watchesStock } from '@erp/core/permissions';
+import {
+  keepsStaff,
+  seesDebts,
+  seesProfit,
+  seesReports,
+  seesSales,
+  watchesStock,
+  type Permission,
+} from '@erp/core/permissions';
 import type { Dashboard, DashboardQuery } from '@erp/core/schemas/dashboard';
 import { eq, sql } from 'drizzle-orm';
 import { items, sellerDays, stockLevels } from '../../db/schema';
@@ -10,6 +18,7 @@ import { can, inBranches, requireBranch } from '../shared/access';
 import { money } from '../shared/amounts';
 import type { Context } from '../shared/context';
 import { hasRow, only, own, total } from '../shared/rows';
+import { attendanceToday, openWorkOrders, unpaidCertificates } from './work-in-hand';
 
 async function todaySales(ctx: Context, branchId?: string) {
   const { sold, returned, voided, saleCount } = sellerDays;
@@ -48,11 +57,15 @@ async function nextStep(ctx: Context): Promise<Dashboard['nextStep']> {
 
 export async function getDashboard(ctx: Context, { branchId }: DashboardQuery): Promise<Dashboard> {
   if (branchId) requireBranch(ctx, branchId, 'branchId');
+  const worksWith = (...job: Permission[]) => !ctx.member.isOwner && can(ctx, ...job);
   return {
     todaySales: can(ctx, ...seesSales) ? await todaySales(ctx, branchId) : undefined,
     lowStock: can(ctx, ...watchesStock) ? await countLowStock(ctx, branchId) : undefined,
     overdueDebts: can(ctx, ...seesDebts) ? await overdueDebts(ctx, branchId) : undefined,
     monthProfit: await monthProfit(ctx, branchId),
+    attendance: worksWith(...keepsStaff) ? await attendanceToday(ctx, branchId) : undefined,
+    unpaidCertificates: worksWith('proj.manage') ? await unpaidCertificates(ctx) : undefined,
+    openWorkOrders: worksWith('prod.manage') ? await openWorkOrders(ctx, branchId) : undefined,
     nextStep: await nextStep(ctx),
   };
 }
