@@ -13,7 +13,8 @@ import { commonText } from '@/i18n/common';
 import { dotted } from '@/i18n/format';
 import { journalsText } from '@/i18n/journals';
 import { write } from '@/services/api';
-import { documentPaths, journalPill, journalTitle, sideOf } from './wording';
+import { documentOf } from './documents';
+import { journalPill, journalTitle, sideOf } from './wording';
 
 function DraftActions({ id, lines }: Journal) {
   const t = useText(journalsText);
@@ -43,12 +44,14 @@ function DraftActions({ id, lines }: Journal) {
   );
 }
 
-function PostedActions({ id, date, memo, source, sourceId, reversalOf, reversedBy }: Journal) {
+function PostedActions(journal: Journal) {
+  const { id, date, source, reversalOf, reversedBy } = journal;
+  const document = documentOf(journal);
   const t = useText(journalsText);
   const common = useText(commonText);
   const today = useFormat().today();
-  const linkTo = (label: string, path: `/${string}` | null, recordId: string | null) =>
-    !!path && !!recordId && { label, onPress: () => router.push(`${path}/${recordId}`) };
+  const linkTo = (label: string, journalId: string | null) =>
+    !!journalId && { label, onPress: () => router.push(`/journals/${journalId}`) };
 
   const reverse = () =>
     promptForm(journalsApi.reverse, {
@@ -66,10 +69,13 @@ function PostedActions({ id, date, memo, source, sourceId, reversalOf, reversedB
   return (
     <Actions
       actions={[
-        // A payroll run is opened by its month, which is its journal's memo.
-        linkTo(t('openDocument'), documentPaths[source], source === 'payroll' ? memo : sourceId),
-        linkTo(t('openOriginal'), '/journals', reversalOf),
-        linkTo(t('openReversal'), '/journals', reversedBy),
+        document && {
+          label: t('openDocument'),
+          access: document.access,
+          onPress: () => router.push(document.href),
+        },
+        linkTo(t('openOriginal'), reversalOf),
+        linkTo(t('openReversal'), reversedBy),
         source === 'manual' &&
           !reversalOf &&
           !reversedBy && { label: t('reverse'), kind: 'danger', onPress: reverse },

@@ -1,5 +1,5 @@
 import { ZERO } from '@erp/core/money';
-import type { Journal, JournalLine, JournalSource } from '@erp/core/schemas/journals';
+import type { Journal, JournalLine } from '@erp/core/schemas/journals';
 import type { PillProps } from '@/components/ui';
 import { dotted } from '@/i18n/format';
 import { journalsText } from '@/i18n/journals';
@@ -28,24 +28,3 @@ export function sideOf(line: Pick<JournalLine, 'debit' | 'credit'>) {
   const side = ZERO.eq(line.credit) ? 'debit' : 'credit';
   return { value: currentFormat().money(line[side]), note: t(side) };
 }
-
-/** Where the app shows the record that a journal's `sourceId` names. */
-export const documentPaths: Record<JournalSource, `/${string}` | null> = {
-  manual: null,
-  opening_debt: null,
-  sale: '/sales',
-  void: '/sales',
-  return: '/returns',
-  debt_payment: '/debt-payments',
-  debt_write_off: '/debt-payments',
-  stock_receipt: '/stock/receipts',
-  transfer: '/stock/transfers',
-  revaluation: '/items',
-  reconciliation: '/reconciliations',
-  shift: '/shifts',
-  payroll: '/payroll',
-  loan: '/loans',
-  certificate: '/certificates',
-  subcontract: '/subcontracts',
-  work_order: '/workorders',
-};
