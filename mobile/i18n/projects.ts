@@ -65,6 +65,7 @@ export const projectsText = defineText('projects', {
     collect: 'Record payment',
     collectHelp: '{{amount, money}} from {{clientName}}',
     billed: 'Billed',
+    billedOf: '{{billed, money}} of {{boqTotal, money}} billed',
     collected: 'Of which collected',
     margin: 'Billed less costs',
     noCosts:
@@ -144,6 +145,7 @@ export const projectsText = defineText('projects', {
     collect: 'تسجيل التحصيل',
     collectHelp: '{{amount, money}} من {{clientName}}',
     billed: 'المستخلصات الصادرة',
+    billedOf: 'صدرت مستخلصات بقيمة {{billed, money}} من {{boqTotal, money}}',
     collected: 'المحصل منها',
     margin: 'الصادر ناقص التكاليف',
     noCosts: 'تظهر هنا دفعات مقاولي الباطن، وأسطر القيود التي تحمل مركز تكلفة هذا المشروع.',

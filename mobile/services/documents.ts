@@ -28,11 +28,14 @@ export interface Column {
   numeric?: boolean;
 }
 
+/** Plain text runs in its own direction. Markup, which may mix scripts, follows the page's. */
+const ownDirection = (cell: HtmlPart) => (cell instanceof Html ? cell : html`<bdi>${cell}</bdi>`);
+
 export function htmlTable(columns: Column[], rows: HtmlPart[][], totals: HtmlPart[][] = []) {
   const kind = (index: number) => columns[index]?.numeric && 'number';
   const line = (cells: HtmlPart[]) =>
     html`<tr>
-      ${cells.map((cell, index) => html`<td class="${kind(index)}"><bdi>${cell}</bdi></td>`)}
+      ${cells.map((cell, index) => html`<td class="${kind(index)}">${ownDirection(cell)}</td>`)}
     </tr>`;
   return html`<table>
     <thead>
@@ -69,9 +72,11 @@ const styleSheet = new Html(`<style>
   th, td { padding: 5px 4px; border-bottom: 1px solid ${colors.border}; text-align: start; vertical-align: top; }
   th, .muted { color: ${colors.muted}; font-size: 12px; }
   .number { text-align: end; white-space: nowrap; font-variant-numeric: tabular-nums; }
+  th.number, td.number { text-align: right; }
   .strong { font-weight: 700; }
   .center { text-align: center; }
   .fact { display: flex; justify-content: space-between; gap: 16px; padding: 2px 0; }
+  body:not(.roll) .fact { padding: 4px; border-bottom: 1px dotted ${colors.inputBorder}; }
   .roll { page: roll; max-width: 74mm; margin: auto; font-size: 12px; }
   .roll, .roll * { color: black; }
   .roll header, .roll hgroup { text-align: center; border-color: black; }

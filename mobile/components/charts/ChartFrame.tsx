@@ -108,6 +108,7 @@ export function ChartFrame({
                   >
                     <Text
                       variant="caption"
+                      maxFontSizeMultiplier={1}
                       tone="muted"
                       align="center"
                       numberOfLines={1}

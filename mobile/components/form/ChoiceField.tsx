@@ -47,16 +47,10 @@ export function ChoiceField({
   );
 }
 
-export function BranchField({
-  anyBranch,
-  ...choice
-}: Omit<ChoiceFieldProps, 'options'> & { anyBranch?: boolean }) {
-  const { open, mine } = useBranches();
+export function BranchField(choice: Omit<ChoiceFieldProps, 'options'>) {
+  const { mine } = useBranches();
   return (
-    <ChoiceField
-      {...choice}
-      options={(anyBranch ? open : mine).map(({ id, name }) => ({ value: id, label: name }))}
-    />
+    <ChoiceField {...choice} options={mine.map(({ id, name }) => ({ value: id, label: name }))} />
   );
 }
 

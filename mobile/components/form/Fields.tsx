@@ -1,6 +1,7 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/tokens';
+import { useLargeText } from '@/hooks';
 import { useText } from '@/i18n';
 import { commonText } from '@/i18n/common';
 import { Button, Card, Notice, Section } from '../ui';
@@ -20,12 +21,13 @@ function inSections(fields: Field[]) {
 /** A form's fields: in cards, or `bare` on a surface that is already white. */
 export function Fields({ form, bare }: { form: AnyForm; bare?: boolean }) {
   const Surface = bare ? View : Card;
+  const largeText = useLargeText();
   return inSections(form.fields).map(({ heading = '', fields }) => (
     <Fragment key={heading}>
       {!!heading && <Section title={heading} />}
       <Surface style={styles.fields}>
         {fields.map((field) => (
-          <View key={field.name} style={field.half ? styles.half : styles.whole}>
+          <View key={field.name} style={field.half && !largeText ? styles.half : styles.whole}>
             <FieldControl form={form} field={field} />
           </View>
         ))}

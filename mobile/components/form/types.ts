@@ -46,8 +46,8 @@ export type FieldKind =
   | { type: 'choice'; options: readonly Option<unknown>[]; placeholder?: string }
   | { type: 'multi'; options: readonly Option<unknown>[] }
   | { type: 'date' | 'month'; min?: string; max?: string }
-  /** One of the member's branches, at first the working one; with `anyBranch`, any open one. */
-  | { type: 'branch'; anyBranch?: boolean }
+  /** One of the member's branches, at first the working one. */
+  | { type: 'branch' }
   /** `pick` comes from `recordsOf`. `initialLabel` names the record that the form starts with. */
   | {
       type: 'picker';

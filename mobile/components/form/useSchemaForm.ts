@@ -17,7 +17,7 @@ function startingValue(field: Field) {
   if (field.type === 'switch') return false;
   if (field.type === 'multi' || field.type === 'lines') return [];
   if (field.type === 'month') return monthOf(currentFormat().today());
-  if (field.type === 'branch' && !field.anyBranch && !field.optional) return workingBranchId();
+  if (field.type === 'branch' && !field.optional) return workingBranchId();
 }
 
 function refusedFields(error: unknown): [path: string, message: string][] {

@@ -1,11 +1,12 @@
 import { boqApi, certificatesApi } from '@erp/core/api/projects';
+import { certificateAmounts } from '@erp/core/rules/certificates';
 import type { BoqLine, Certificate, CertificateChanges } from '@erp/core/schemas/projects';
 import { router, useLocalSearchParams } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { FormScreen, useApiForm, type CustomControl } from '@/components/form';
 import { LoadedScreen } from '@/components/layout';
-import { Button, Column, Inline, Input, Loaded, Text } from '@/components/ui';
-import { useApiQuery, usePagedQuery } from '@/hooks';
+import { Button, Column, Fact, Inline, Input, Loaded, Text } from '@/components/ui';
+import { useApiQuery, useBusiness, useFormat, usePagedQuery } from '@/hooks';
 import { useText } from '@/i18n';
 import { commonText } from '@/i18n/common';
 import { dotted } from '@/i18n/format';
@@ -44,6 +45,24 @@ function PercentLine({ line, value, onChange, errorAt }: Percents & { line: BoqL
   );
 }
 
+function Worth({ boq, entered }: { boq: BoqLine[]; entered: CertificateChanges['lines'] }) {
+  const t = useText(projectsText);
+  const format = useFormat();
+  const { decimals } = useBusiness();
+  const percents = new Map(entered.map(({ boqLineId, cumPercent }) => [boqLineId, cumPercent]));
+  const before = boq.map((line) => ({ ...line, cumPercent: line.certifiedPercent }));
+  const after = before.map((line) => ({
+    ...line,
+    cumPercent: percents.get(line.id) ?? line.cumPercent,
+  }));
+  const { amount } = certificateAmounts(
+    after,
+    certificateAmounts(before, 0, decimals).toDate,
+    decimals,
+  );
+  return <Fact strong label={t('figure.amount')} value={format.money(amount)} />;
+}
+
 function CertificateForm({ projectId, draft }: { projectId: string; draft?: Certificate }) {
   const t = useText(projectsText);
   const common = useText(commonText);
@@ -72,6 +91,11 @@ function CertificateForm({ projectId, draft }: { projectId: string; draft?: Cert
       title={t(draft ? 'certificate' : 'newCertificate')}
       form={form}
       submitLabel={t('saveDraft')}
+      footer={
+        boq.data &&
+        !boq.hasNextPage &&
+        form.parsed && <Worth boq={boq.data} entered={form.parsed.lines} />
+      }
     />
   );
 }

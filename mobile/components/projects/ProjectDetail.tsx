@@ -3,7 +3,7 @@ import type { Project } from '@erp/core/schemas/projects';
 import { useState } from 'react';
 import { DetailScreen, useRouteId } from '@/components/layout';
 import { confirm } from '@/components/overlays';
-import { IconButton, Segments, Summary } from '@/components/ui';
+import { Column, IconButton, Progress, Segments, Summary, Text } from '@/components/ui';
 import { useApiQuery } from '@/hooks';
 import { useText } from '@/i18n';
 import { commonText } from '@/i18n/common';
@@ -67,7 +67,14 @@ export function ProjectDetail() {
               label: t(`status.${project.status}`),
               tone: project.status === 'active' ? 'good' : 'neutral',
             }}
-          />
+          >
+            <Column gap="xs">
+              <Progress label={t('billed')} value={project.billed} of={project.boqTotal} />
+              <Text variant="caption" tone="muted">
+                {t('billedOf', project)}
+              </Text>
+            </Column>
+          </Summary>
           <Segments
             options={tabNames.map((value) => ({ value, label: t(`tab.${value}`) }))}
             value={tab}

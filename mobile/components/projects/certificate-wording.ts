@@ -47,7 +47,7 @@ export function certificateDocument(certificate: Certificate, business: Business
   const rows = certificate.lines.map((line) => {
     const { previous, amount, toDate } = lineAmounts(line, business.decimals);
     return [
-      html`${line.description}
+      html`<bdi>${line.description}</bdi>
         <div class="muted">${t('measured', line)}</div>`,
       percent(line.cumPercent),
       money(previous),

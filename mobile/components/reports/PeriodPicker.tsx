@@ -2,7 +2,7 @@ import { firstDayOf, monthOf } from '@erp/core/calendar';
 import { periodQuery } from '@erp/core/schemas/reports';
 import { useState } from 'react';
 import { Chips, Column, Inline, Labelled, Text } from '@/components/ui';
-import { useFormat } from '@/hooks';
+import { useFormat, useLargeText } from '@/hooks';
 import { useText } from '@/i18n';
 import { describeIssue } from '@/i18n/errors';
 import { reportsText } from '@/i18n/reports';
@@ -21,6 +21,8 @@ interface PeriodPickerProps {
 export function PeriodPicker({ period, onChange, endOnly }: PeriodPickerProps) {
   const t = useText(reportsText);
   const usual = usualPeriods(useFormat().today());
+  const largeText = useLargeText();
+  const Dates = largeText ? Column : Inline;
   const ends: (keyof Period)[] = endOnly ? ['to'] : ['from', 'to'];
   // A date that is half typed stays in its field, and the report keeps to the last sound range.
   const [typed, setTyped] = useState(period);
@@ -41,9 +43,9 @@ export function PeriodPicker({ period, onChange, endOnly }: PeriodPickerProps) {
         value={CHOICES.find((name) => ends.every((end) => usual[name][end] === period[end]))}
         onChange={(name) => change(usual[name])}
       />
-      <Inline>
+      <Dates>
         {ends.map((end) => (
-          <Column key={end} grow>
+          <Column key={end} grow={!largeText}>
             <Labelled label={t(endOnly ? 'atEndOf' : end)}>
               <DateInput
                 label={t(endOnly ? 'atEndOf' : end)}
@@ -53,7 +55,7 @@ export function PeriodPicker({ period, onChange, endOnly }: PeriodPickerProps) {
             </Labelled>
           </Column>
         ))}
-      </Inline>
+      </Dates>
       {issue && (
         <Text role="alert" tone="bad">
           {describeIssue(issue)}

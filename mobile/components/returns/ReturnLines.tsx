@@ -4,7 +4,9 @@ import { quantityOrZero } from '@erp/core/schemas/common';
 import type { SaleLine } from '@erp/core/schemas/sales';
 import { StyleSheet } from 'react-native';
 import type { CustomControl } from '@/components/form';
-import { CheckRow, Column, IconButton, Inline, Input, Text } from '@/components/ui';
+import { Button, CheckRow, Column, IconButton, Inline, Input, Text } from '@/components/ui';
+import { colors, space } from '@/constants/tokens';
+import { useLargeText } from '@/hooks';
 import { useText } from '@/i18n';
 import { returnsText } from '@/i18n/returns';
 
@@ -21,15 +23,16 @@ interface LineProps {
 
 function Line({ sold, wanted, error, onChange }: LineProps) {
   const t = useText(returnsText);
+  const largeText = useLargeText();
   const { name } = sold;
   const left = returnableQty(sold);
   const qty = dec(quantityOrZero.safeParse(wanted.qty).data ?? ZERO);
   const step = (by: number) =>
     onChange({ qty: greatest(least(qty.plus(by), left), ZERO).toFixed() });
   return (
-    <Column gap="xs">
-      <Inline gap="xs">
-        <Column grow gap="none">
+    <Column gap="xs" style={styles.line}>
+      <Inline gap="none" wrap>
+        <Column grow gap="none" style={largeText && styles.ownLine}>
           <Text variant="row">{name}</Text>
           <Text tone="muted">{t('leftOf', { left: left.toFixed(), sold: sold.qty })}</Text>
         </Column>
@@ -65,9 +68,15 @@ export function ReturnLines({
   onChange,
   errorAt,
 }: CustomControl<WantedBack[]> & { sold: SaleLine[] }) {
+  const t = useText(returnsText);
   const picked = value.filter(isPicked);
-  return value.map((wanted, index) => {
-    const line = sold.find(({ id }) => id === wanted.lineId);
+  const soldOf = ({ lineId }: WantedBack) => sold.find(({ id }) => id === lineId);
+  function inFull(wanted: WantedBack) {
+    const line = soldOf(wanted);
+    return { ...wanted, qty: line && returnableQty(line).toFixed() };
+  }
+  const lines = value.map((wanted, index) => {
+    const line = soldOf(wanted);
     const replace = (change: Partial<WantedBack>) =>
       value.map((other, at) => (at === index ? { ...wanted, ...change } : other));
     return (
@@ -82,6 +91,23 @@ export function ReturnLines({
       )
     );
   });
+  return (
+    <>
+      {lines}
+      {value.length > 1 && (
+        <Button
+          kind="plain"
+          small
+          label={t('everything')}
+          onPress={() => onChange(value.map(inFull))}
+        />
+      )}
+    </>
+  );
 }
 
-const styles = StyleSheet.create({ qty: { width: 72, textAlign: 'center' } });
+const styles = StyleSheet.create({
+  line: { paddingVertical: space.sm, borderBottomWidth: 1, borderColor: colors.border },
+  ownLine: { minWidth: '100%' },
+  qty: { width: 64, textAlign: 'center' },
+});

@@ -48,7 +48,8 @@ const styles = StyleSheet.create({
   cells: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   cell: {
     flexGrow: 1,
-    flexBasis: 88,
+    minWidth: 88,
+    maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: 6,
     borderRadius: radius.input,

@@ -16,14 +16,16 @@ function TransferForm({ lines }: { lines: ItemLine[] }) {
   const common = useText(commonText);
   const linesIn = useStockLines();
   const { open, working } = useBranches();
-  const others = open.filter(({ id }) => id !== working?.id);
+  const otherThan = (branchId?: string | null) =>
+    open.filter(({ id }) => id !== branchId).map(({ id, name }) => ({ value: id, label: name }));
+  const others = otherThan(working?.id);
   const form = useApiForm(stockApi.sendTransfer, {
-    initial: { lines, toBranchId: others.length === 1 ? others[0]?.id : undefined },
+    initial: { lines, toBranchId: others.length === 1 ? others[0]?.value : undefined },
     fields: ({ fromBranchId }) => [
       { name: 'fromBranchId', type: 'branch', label: t('from') },
-      { name: 'toBranchId', type: 'branch', label: t('to'), anyBranch: true },
-      { name: 'note', label: common('note') },
+      { name: 'toBranchId', type: 'choice', label: t('to'), options: otherThan(fromBranchId) },
       linesIn(fromBranchId),
+      { name: 'note', label: common('note') },
     ],
     savedText: t('transferred'),
   });

@@ -1,15 +1,18 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { space, type Tone } from '@/constants/tokens';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { space, typeScale, type Tone } from '@/constants/tokens';
 import { withoutMarks } from '@/i18n/bidi';
 import { Card } from './Card';
 import { Inline } from './Flow';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-/** A longer value would not fit half of a phone's width at the larger size. */
-const SHORT_VALUE = 9;
+/** The largest size at which so many characters fit half of a small phone's width. */
+const variantFor = (length: number) => (length <= 8 ? 'title' : length <= 10 ? 'section' : 'row');
+/** Of the font's size. */
+const CHARACTER_WIDTH = 0.6;
+const LEAST_WIDTH = 150;
 
 interface FigureProps {
   label: string;
@@ -23,9 +26,12 @@ interface FigureProps {
 
 export function Figure({ label, value = '–', note, icon, tone, href }: FigureProps) {
   const length = withoutMarks(String(value)).length;
+  const variant = variantFor(length);
+  const { fontScale } = useWindowDimensions();
+  const valueWidth = length * CHARACTER_WIDTH * typeScale[variant].fontSize * fontScale;
   return (
     <Card
-      style={[styles.figure, { minWidth: length * 12 + space.xxl }]}
+      style={[styles.figure, { flexBasis: Math.max(LEAST_WIDTH, valueWidth + space.xxl) }]}
       onPress={href ? () => router.push(href) : undefined}
     >
       <Inline gap="xs">
@@ -34,7 +40,7 @@ export function Figure({ label, value = '–', note, icon, tone, href }: FigureP
         </Text>
         {icon && <Icon name={icon} size={18} tone={tone ?? 'brand'} />}
       </Inline>
-      <Text variant={length > SHORT_VALUE ? 'section' : 'title'} tone={tone} numeric>
+      <Text variant={variant} weight="bold" tone={tone} numeric style={styles.value}>
         {value}
       </Text>
       {!!note && (
@@ -53,6 +59,7 @@ export const Figures = ({ children }: { children: ReactNode }) => (
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  figure: { flexGrow: 1, flexBasis: 150, gap: 2 },
+  figure: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  value: { lineHeight: typeScale.title.lineHeight },
   label: { flex: 1 },
 });
