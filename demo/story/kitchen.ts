@@ -72,7 +72,7 @@ export const kitchenEvents = (firm: Firm): Events => ({
   1: async () =>
     firm.as.production(
       workOrdersApi.release,
-      on(await draftBatch(firm, 'Almond granola 500 g', 60)),
+      on(await draftBatch(firm, 'Almond granola 500g', 60)),
     ),
-  0: () => draftBatch(firm, 'Fig jam 300 g', 48),
+  0: () => draftBatch(firm, 'Fig jam 300g', 48),
 });

@@ -36,7 +36,7 @@ export async function projectEvents(firm: Firm): Promise<Events> {
   const { projects } = firm.as;
   const bar = await startProject(firm, 'Lobby coffee bar', 'Old Town Hotel', [
     ['Strip out and prepare', 'm²', 40, 35],
-    ['Plumbing and power points', 'point', 14, 180],
+    ['Plumbing and power points', 'points', 14, 180],
     ['Floor tiling', 'm²', 40, 85],
     ['Oak counter', 'm', 6, 950],
     ['Espresso machine, installed', 'set', 1, 7400],

@@ -22,7 +22,7 @@ export const range: Shelf[] = [
       ['Butter croissants, 4', '7.80', '3.70', 7],
       ['Seeded rye bread', '5.90', '2.85', 4],
       ['Pita bread, 6', '3.40', '1.45', 5],
-      ['Pistachio baklava 250 g', '12.50', '6.40', 3],
+      ['Pistachio baklava 250g', '12.50', '6.40', 3],
     ],
   },
   {
@@ -30,12 +30,12 @@ export const range: Shelf[] = [
     supplier: 'Green Valley Dairy',
     leadTimeDays: 3,
     lines: [
-      ['Whole milk 1 L', '2.40', '1.55', 10],
-      ['Greek yoghurt 500 g', '4.80', '2.70', 6],
+      ['Whole milk 1L', '2.40', '1.55', 10],
+      ['Greek yoghurt 500g', '4.80', '2.70', 6],
       ['Free-range eggs, 12', '6.20', '3.90', 8],
-      ['Salted butter 250 g', '5.40', '3.20', 5],
-      ['Halloumi 225 g', '7.90', '4.45', 4],
-      ['Aged cheddar 300 g', '9.60', '5.30', 4],
+      ['Salted butter 250g', '5.40', '3.20', 5],
+      ['Halloumi 225g', '7.90', '4.45', 4],
+      ['Aged cheddar 300g', '9.60', '5.30', 4],
     ],
   },
   {
@@ -44,11 +44,11 @@ export const range: Shelf[] = [
     leadTimeDays: 5,
     taxRate: 5,
     lines: [
-      ['Espresso beans 1 kg', '32.00', '17.50', 5],
-      ['Ethiopian filter coffee 250 g', '13.50', '7.10', 4],
-      ['Cardamom coffee 250 g', '11.90', '6.20', 3],
+      ['Espresso beans 1kg', '32.00', '17.50', 5],
+      ['Ethiopian filter coffee 250g', '13.50', '7.10', 4],
+      ['Cardamom coffee 250g', '11.90', '6.20', 3],
       ['Earl Grey, 50 bags', '6.80', '3.30', 3],
-      ['Mint green tea 100 g', '7.40', '3.50', 2],
+      ['Mint green tea 100g', '7.40', '3.50', 2],
     ],
   },
   {
@@ -56,15 +56,15 @@ export const range: Shelf[] = [
     supplier: 'Levant Fine Foods',
     leadTimeDays: 7,
     lines: [
-      ['Olive oil 750 ml', '18.90', '10.80', 7],
-      ['Kalamata olives 350 g', '7.20', '3.80', 4],
-      ['Tahini 400 g', '6.90', '3.60', 3],
-      ['Basmati rice 2 kg', '9.80', '5.70', 4],
-      ['Spaghetti 500 g', '3.60', '1.75', 5],
-      ['Plum tomatoes 400 g', '2.30', '1.10', 5],
-      ['Wildflower honey 450 g', '13.80', '7.60', 3],
-      ['Medjool dates 500 g', '11.50', '6.10', 4],
-      ['Dark chocolate 100 g', '4.50', '2.15', 5],
+      ['Olive oil 750ml', '18.90', '10.80', 7],
+      ['Kalamata olives 350g', '7.20', '3.80', 4],
+      ['Tahini 400g', '6.90', '3.60', 3],
+      ['Basmati rice 2kg', '9.80', '5.70', 4],
+      ['Spaghetti 500g', '3.60', '1.75', 5],
+      ['Plum tomatoes 400g', '2.30', '1.10', 5],
+      ['Wildflower honey 450g', '13.80', '7.60', 3],
+      ['Medjool dates 500g', '11.50', '6.10', 4],
+      ['Dark chocolate 100g', '4.50', '2.15', 5],
     ],
   },
   {
@@ -73,10 +73,10 @@ export const range: Shelf[] = [
     leadTimeDays: 4,
     taxRate: 10,
     lines: [
-      ['Orange juice 1 L', '5.60', '3.05', 6],
-      ['Sparkling water 750 ml', '2.20', '0.90', 6],
-      ['Cloudy lemonade 750 ml', '4.20', '1.95', 3],
-      ['Pomegranate juice 1 L', '7.50', '4.10', 2],
+      ['Orange juice 1L', '5.60', '3.05', 6],
+      ['Sparkling water 750ml', '2.20', '0.90', 6],
+      ['Cloudy lemonade 750ml', '4.20', '1.95', 3],
+      ['Pomegranate juice 1L', '7.50', '4.10', 2],
     ],
   },
   {
@@ -94,8 +94,8 @@ export const range: Shelf[] = [
     category: OWN_MAKE,
     leadTimeDays: 2,
     lines: [
-      ['Almond granola 500 g', '9.90', '4.30', 5],
-      ['Fig jam 300 g', '7.60', '3.20', 3],
+      ['Almond granola 500g', '9.90', '4.30', 5],
+      ['Fig jam 300g', '7.60', '3.20', 3],
     ],
   },
   {
@@ -112,8 +112,8 @@ export const range: Shelf[] = [
 ];
 
 export const recipes: Record<string, Record<string, string>> = {
-  'Almond granola 500 g': { 'Rolled oats': '0.35', 'Whole almonds': '0.12', 'Cane sugar': '0.05' },
-  'Fig jam 300 g': { 'Dried figs': '0.15', 'Cane sugar': '0.12' },
+  'Almond granola 500g': { 'Rolled oats': '0.35', 'Whole almonds': '0.12', 'Cane sugar': '0.05' },
+  'Fig jam 300g': { 'Dried figs': '0.15', 'Cane sugar': '0.12' },
 };
 
 export const customerNames = [

@@ -10,9 +10,9 @@ import { OWN_MAKE, RAW } from './range';
 
 /** What the last two deliveries leave out, so that today has alerts. */
 const scarce: Record<BranchName, string[]> = {
-  'Market Street': ['Olive oil 750 ml', 'Halloumi 225 g', 'Medjool dates 500 g', 'Tahini 400 g'],
-  Harbour: ['Espresso beans 1 kg', 'Orange juice 1 L'],
-  Hillside: ['Free-range eggs, 12', 'Greek yoghurt 500 g'],
+  'Market Street': ['Olive oil 750ml', 'Halloumi 225g', 'Medjool dates 500g', 'Tahini 400g'],
+  Harbour: ['Espresso beans 1kg', 'Orange juice 1L'],
+  Hillside: ['Free-range eggs, 12', 'Greek yoghurt 500g'],
 };
 const SCARCE_DAYS = 14;
 
@@ -66,10 +66,10 @@ export function stockEvents({ as: { storekeeper }, branches, goods }: Firm): Eve
     45: () => count('Harbour', 'Drinks', 'shortage'),
     12: () => count('Market Street', 'Dairy', 'damage'),
     1: async () =>
-      storekeeper(ordersApi.place, on(await draftOrder('Harbour', 'Espresso beans 1 kg'))),
+      storekeeper(ordersApi.place, on(await draftOrder('Harbour', 'Espresso beans 1kg'))),
     async 0() {
       await draftOrder('Hillside', 'Free-range eggs, 12');
-      const query = { itemId: named(goods, 'Halloumi 225 g').id, active: true };
+      const query = { itemId: named(goods, 'Halloumi 225g').id, active: true };
       for (const alert of (await storekeeper(alertsApi.list, { query })).items) {
         await storekeeper(alertsApi.acknowledge, on(alert));
       }
