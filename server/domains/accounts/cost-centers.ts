@@ -1,19 +1,17 @@
 import type { NewCostCenter } from '@erp/core/schemas/accounts';
 import type { SearchQuery } from '@erp/core/schemas/common';
 import type { EntryQuery } from '@erp/core/schemas/journals';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { costCenters, journalLines } from '../../db/schema';
 import { listEntries } from '../journals/entries';
 import { announceBooks } from '../journals/post';
 import type { Context } from '../shared/context';
 import { requireFreeName } from '../shared/names';
 import { listPage } from '../shared/paging';
-import { findRow, own } from '../shared/rows';
+import { containing, findRow, own } from '../shared/rows';
 
 export function listCostCenters(ctx: Context, query: SearchQuery) {
-  const named = query.q
-    ? sql`strpos(lower(${costCenters.name}), lower(${query.q})) > 0`
-    : undefined;
+  const named = containing(costCenters.name, query.q);
   return listPage(
     ctx.db.select().from(costCenters),
     { where: own(ctx, costCenters, named), by: { name: costCenters.name, id: costCenters.id } },

@@ -9,7 +9,7 @@ import { forbidden, notFound, refused } from '../../failure';
 import { inBranches, requireBranch } from '../shared/access';
 import type { Context } from '../shared/context';
 import { listPage } from '../shared/paging';
-import { byId, findRow, ifGiven, matching, nameOfUser, own } from '../shared/rows';
+import { byId, containing, findRow, ifGiven, matching, nameOfUser, own } from '../shared/rows';
 
 export type EmployeeRow = typeof employees.$inferSelect;
 
@@ -94,7 +94,7 @@ export function requireNotSelf({ member }: Context, { userId }: { userId?: strin
 
 export function listLinkableUsers(ctx: Context, query: SearchQuery) {
   const linked = sql`exists (select from ${employees} where ${own(ctx, employees, eq(employees.userId, members.userId))})`;
-  const found = sql`strpos(lower(${members.name} || ' ' || ${members.email}), lower(${query.q ?? ''})) > 0`;
+  const found = containing(sql`${members.name} || ' ' || ${members.email}`, query.q);
   return listPage(
     ctx.db.select({ id: members.userId, name: members.name, email: members.email }).from(members),
     {

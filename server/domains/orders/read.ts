@@ -8,7 +8,7 @@ import { inBranches, requireBranch } from '../shared/access';
 import { money } from '../shared/amounts';
 import type { BusinessContext, Context } from '../shared/context';
 import { listPage } from '../shared/paging';
-import { anyOf, byId, ifGiven, nameOfUser, own } from '../shared/rows';
+import { anyOf, byId, containing, ifGiven, nameOfUser, own } from '../shared/rows';
 
 export const selectOrders = (ctx: Context) =>
   ctx.db
@@ -83,7 +83,7 @@ export const linesToCome = (ctx: BusinessContext, branchId: string, itemIds: rea
 
 export function listSuppliers(ctx: Context, query: SearchQuery) {
   const { supplier } = items;
-  const named = query.q ? sql`strpos(lower(${supplier}), lower(${query.q})) > 0` : undefined;
+  const named = containing(supplier, query.q);
   return listPage(
     ctx.db.selectDistinct({ name: sql<string>`${supplier}` }).from(items),
     {

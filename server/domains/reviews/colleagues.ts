@@ -6,7 +6,7 @@ import { selectMembers } from '../members/membership';
 import { ownReview } from '../performance/people';
 import type { Context } from '../shared/context';
 import { listPage, mapPage } from '../shared/paging';
-import { own } from '../shared/rows';
+import { containing, own } from '../shared/rows';
 import { findReview, type FoundReview } from './standing';
 
 /** The members of the review's branch, other than its subject. */
@@ -22,7 +22,7 @@ const colleaguesIn = (ctx: Context, { branchId, userId }: FoundReview) =>
 export async function listColleagues(ctx: Context, reviewId: string, query: SearchQuery) {
   const review = await findReview(ctx, reviewId);
   if (review.own) throw ownReview();
-  const where = sql`${colleaguesIn(ctx, review)} and strpos(lower(${members.name}), lower(${query.q ?? ''})) > 0`;
+  const where = own(ctx, members, colleaguesIn(ctx, review), containing(members.name, query.q));
   const by = { name: members.name, userId: members.userId };
   const page = await listPage(selectMembers(ctx), { where, by }, query);
   return mapPage(page, (member) => ({ ...member, id: member.userId }));

@@ -34,6 +34,10 @@ export const anyOf = (column: SQLWrapper, values: readonly unknown[]) =>
 export const matching = (column: SQLWrapper, query = '') =>
   and(...searchWords(query).map((word) => sql`strpos(${column}, ${word}) > 0`));
 
+/** A plain search in any case, for text that is not stored folded. */
+export const containing = (text: SQLWrapper, query?: string) =>
+  query ? sql`strpos(lower(${text}), lower(${query})) > 0` : undefined;
+
 /** The row with this id, or a 404 that names `what`. With `lock`, no one else changes it meanwhile. */
 export async function findRow<Table extends RecordTable>(
   tx: Transaction,
