@@ -1,6 +1,6 @@
 import { debtsApi } from '@erp/core/api/debts';
 import { router } from 'expo-router';
-import { promptForm } from '@/components/form';
+import { promptForm, reasonField } from '@/components/form';
 import { DetailScreen, LongRows, useRouteId } from '@/components/layout';
 import { Actions, Facts, Section, Summary } from '@/components/ui';
 import { useApiQuery, useBranches, useFormat } from '@/hooks';
@@ -23,7 +23,7 @@ export function DebtPaymentDetail() {
       submitLabel: t('confirmReversal'),
       danger: true,
       params,
-      fields: [{ name: 'reason', label: common('reason'), autoFocus: true }],
+      fields: [reasonField()],
     });
 
   return (

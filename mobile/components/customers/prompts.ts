@@ -2,7 +2,7 @@ import { customersApi } from '@erp/core/api/customers';
 import { debtsApi } from '@erp/core/api/debts';
 import type { Customer } from '@erp/core/schemas/customers';
 import { paymentMethods, type OpenDebt } from '@erp/core/schemas/debts';
-import { promptForm } from '@/components/form';
+import { promptForm, reasonField } from '@/components/form';
 import { commonText } from '@/i18n/common';
 import { customersText, debtLabel } from '@/i18n/customers';
 import { shiftIdAt } from '@/services/shifts';
@@ -67,6 +67,6 @@ export const askWriteOff = ({ saleId, number, owed }: OpenDebt) =>
     initial: { amount: owed },
     fields: [
       { name: 'amount', type: 'decimal', label: common('amount'), optional: false },
-      { name: 'reason', label: common('reason'), autoFocus: true },
+      reasonField(),
     ],
   });

@@ -1,8 +1,7 @@
 import { payrollApi } from '@erp/core/api/payroll';
 import type { RunSummary } from '@erp/core/schemas/payroll';
-import { promptForm } from '@/components/form';
+import { promptForm, reasonField } from '@/components/form';
 import { confirm, inform } from '@/components/overlays';
-import { commonText } from '@/i18n/common';
 import { payrollText } from '@/i18n/payroll';
 import { hasCode, write } from '@/services/api';
 import { cashOrBank } from './wording';
@@ -69,5 +68,5 @@ export const reverseRun = ({ month }: RunSummary) =>
     submitLabel: t('reverse'),
     danger: true,
     params: { month },
-    fields: [{ name: 'reason', label: commonText.t('reason'), autoFocus: true }],
+    fields: [reasonField()],
   });

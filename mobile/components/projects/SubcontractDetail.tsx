@@ -1,6 +1,6 @@
 import { subcontractsApi } from '@erp/core/api/projects';
 import { dec } from '@erp/core/money';
-import { promptForm } from '@/components/form';
+import { promptForm, reasonField } from '@/components/form';
 import { DetailScreen, LongRows, useRouteId } from '@/components/layout';
 import { Actions, Facts, IconButton, Section, Summary } from '@/components/ui';
 import { useApiQuery, useFormat } from '@/hooks';
@@ -32,7 +32,7 @@ export function SubcontractDetail() {
       submitLabel: t('reversePayment'),
       danger: true,
       params: { id },
-      fields: [{ name: 'reason', label: common('reason'), autoFocus: true }],
+      fields: [reasonField()],
     });
 
   return (

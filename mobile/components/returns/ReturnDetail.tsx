@@ -1,6 +1,6 @@
 import { returnsApi } from '@erp/core/api/returns';
 import type { Return } from '@erp/core/schemas/returns';
-import { promptForm } from '@/components/form';
+import { promptForm, reasonField } from '@/components/form';
 import { DetailScreen, useRouteId } from '@/components/layout';
 import { Actions, Facts, Row, Rows, Summary } from '@/components/ui';
 import { useApiQuery, useBranches, useFormat } from '@/hooks';
@@ -27,7 +27,7 @@ export function ReturnDetail() {
       danger: true,
       params: { id },
       fixed: { shiftId: shiftIdAt(branchId) },
-      fields: [{ name: 'reason', label: common('reason'), autoFocus: true }],
+      fields: [reasonField()],
     });
 
   return (

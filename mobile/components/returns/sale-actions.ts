@@ -2,9 +2,8 @@ import { returnsApi } from '@erp/core/api/returns';
 import { canBeReturned, voidObstacle } from '@erp/core/rules/refunds';
 import type { Sale } from '@erp/core/schemas/sales';
 import { router } from 'expo-router';
-import { promptForm } from '@/components/form';
+import { promptForm, reasonField } from '@/components/form';
 import type { ButtonProps } from '@/components/ui';
-import { commonText } from '@/i18n/common';
 import { returnsText } from '@/i18n/returns';
 import { shiftIdAt } from '@/services/shifts';
 
@@ -19,7 +18,7 @@ function promptVoid({ id, number, paidAmount, branchId }: Sale) {
     danger: true,
     params: { id },
     fixed: { shiftId: shiftIdAt(branchId) },
-    fields: [{ name: 'reason', label: commonText.t('reason'), autoFocus: true }],
+    fields: [reasonField()],
   });
 }
 
