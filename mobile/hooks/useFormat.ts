@@ -1,6 +1,6 @@
-import { useLanguage } from '@/i18n';
+import { useCurrentLanguage } from '@/i18n';
 import { formatFor } from '@/i18n/format';
 import { useBusiness } from './useMembership';
 
 /** Words amounts, quantities and times in the business's currency and zone. */
-export const useFormat = () => formatFor(useBusiness(), useLanguage());
+export const useFormat = () => formatFor(useBusiness(), useCurrentLanguage());

@@ -1,6 +1,6 @@
 import type { Shortage } from '@erp/core/schemas/stock';
 import type { z } from 'zod';
-import { ApiError } from '../services/api/errors';
+import { CallFailure } from '../services/api/errors';
 import { currentLanguage, defineText, textForCode } from '.';
 
 export const errorsText = defineText('errors', {
@@ -108,7 +108,7 @@ const describeShortage = (shortage: Shortage) =>
 
 /** What to tell the user about any failure. */
 export function describeError(error: unknown): string {
-  if (!(error instanceof ApiError)) return t('unexpected');
+  if (!(error instanceof CallFailure)) return t('unexpected');
   const worded = textForCode(error.code, error.details);
   const shortages = (error.details.shortages ?? []) as Shortage[];
   if (worded) return [worded, ...shortages.map(describeShortage)].join('\n');

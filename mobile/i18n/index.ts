@@ -20,7 +20,7 @@ void i18n.use(initReactI18next).init({
 });
 
 export const currentLanguage = () => i18n.language as Language;
-export const useLanguage = () => useTranslation().i18n.language as Language;
+export const useCurrentLanguage = () => useTranslation().i18n.language as Language;
 
 /** Lets a text format its own values, as in `{{owed, money}}`. */
 export function addFormats(format: () => Format) {
@@ -87,7 +87,7 @@ const optionsFor = (values: Record<string, unknown> = {}) => ({
   count: values.count === undefined ? undefined : Number(values.count),
 });
 
-export const useText = <Key extends string>(text: AreaText<Key>) => text.in[useLanguage()];
+export const useText = <Key extends string>(text: AreaText<Key>) => text.in[useCurrentLanguage()];
 
 /** The text that any area gives for an error's code. */
 export function textForCode(code: string, values?: Record<string, unknown>): string | undefined {

@@ -6,7 +6,7 @@ import { Keyboard, Platform } from 'react-native';
 import { SelectBox } from '@/components/ui';
 import { colors } from '@/constants/tokens';
 import { useFormat } from '@/hooks';
-import { useLanguage } from '@/i18n';
+import { useCurrentLanguage } from '@/i18n';
 
 /** Days are `YYYY-MM-DD`, and the empty string is no day. */
 export interface DateInputProps {
@@ -32,7 +32,7 @@ export function DateInput({
   clearable,
 }: DateInputProps) {
   const format = useFormat();
-  const language = useLanguage();
+  const language = useCurrentLanguage();
   const [calendarShown, showCalendar] = useState(false);
   const shownDay = nearestAllowed(value || format.today(), min, max);
   const calendar = {

@@ -1,5 +1,5 @@
 import { colors, fonts, radius, sizes, space, tones, typeScale } from '@/constants/tokens';
-import { useLanguage } from '@/i18n';
+import { useCurrentLanguage } from '@/i18n';
 import type { DateInputProps } from './DateInput';
 
 export function DateInput({
@@ -29,7 +29,7 @@ export function DateInput({
         outlineColor: colors.brand,
         background: colors.card,
         color: colors.text,
-        fontFamily: fonts[useLanguage()].regular,
+        fontFamily: fonts[useCurrentLanguage()].regular,
         fontSize: typeScale.input.fontSize,
       }}
     />

@@ -2,7 +2,7 @@ import { systemApi } from '@erp/core/api/system';
 import type { StreamEvent } from '@erp/core/events';
 import { createParser } from 'eventsource-parser';
 import { fetch } from 'expo/fetch';
-import { ApiError, hasStatus } from './api';
+import { CallFailure, hasStatus } from './api';
 import { refreshProfile } from './auth';
 import { checkConnection } from './connection';
 import { pause } from './waiting';
@@ -39,7 +39,7 @@ async function openStream(signal: AbortSignal, token?: string) {
     signal,
   });
   if (response.ok && response.body) return response.body.getReader();
-  throw new ApiError(response.status, { code: 'no_stream', message: 'The stream was refused' });
+  throw new CallFailure(response.status, { code: 'no_stream', message: 'The stream was refused' });
 }
 
 async function readStream(connection: AbortController, onEvent: Listener) {

@@ -2,7 +2,7 @@ import { importsApi } from '@erp/core/api/imports';
 import type { ImportField, ImportKind } from '@erp/core/rules/imports/column-names';
 import type { ImportProgress, ImportQuery, ImportReport } from '@erp/core/schemas/imports';
 import { v4 as newId } from 'uuid';
-import { ApiError, call, hasCode, hasStatus, isUnreachable } from './api';
+import { CallFailure, call, hasCode, hasStatus, isUnreachable } from './api';
 import { pause } from './waiting';
 import { uploadOf, type LocalFile } from './uploads';
 
@@ -59,7 +59,7 @@ export async function runImport(request: ImportRequest, onProgress: (now: Import
     if (!progress) continue;
     if (progress.report) return progress.report;
     if (error && progress.status === 'stopped') {
-      throw new ApiError(503, { code: 'import_stopped', message: 'The import stopped' });
+      throw new CallFailure(503, { code: 'import_stopped', message: 'The import stopped' });
     }
     onProgress(progress);
   }

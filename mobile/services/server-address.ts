@@ -1,5 +1,5 @@
 import { westernDigits } from '@erp/core/rules/typed-text';
-import { ApiError } from './api';
+import { CallFailure } from './api';
 import { serverAnswers, watchConnection } from './connection';
 import { serverAddress, usePreferences } from './preferences';
 import { forgetUser, useSessions } from './sessions';
@@ -20,7 +20,7 @@ export async function changeServer(typed: string) {
   const address = readServerAddress(typed);
   if (!(await serverAnswers(address))) {
     const message = 'No server answers at this address';
-    throw new ApiError(0, { code: 'no_server', message, fields: { address: message } });
+    throw new CallFailure(0, { code: 'no_server', message, fields: { address: message } });
   }
   if (address === serverAddress()) return;
   // One server's tokens must never reach another.

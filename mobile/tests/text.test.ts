@@ -2,7 +2,7 @@ import { i18n } from '@/i18n';
 import { commonText } from '@/i18n/common';
 import { describeError } from '@/i18n/errors';
 import { dotted, formatFor } from '@/i18n/format';
-import { ApiError } from '@/services/api/errors';
+import { CallFailure } from '@/services/api/errors';
 import { toCsv } from '@/services/csv';
 import { html, htmlTable, layOutDocument } from '@/services/documents';
 import { readServerAddress } from '@/services/server-address';
@@ -44,7 +44,7 @@ test('a Latin name leaves an Arabic line right to left', async () => {
 });
 
 test('a refusal that no area words is never shown in English to a reader of Arabic', async () => {
-  const error = new ApiError(409, { code: 'brand_new', message: 'A new rule says no' });
+  const error = new CallFailure(409, { code: 'brand_new', message: 'A new rule says no' });
   expect(describeError(error)).toBe('A new rule says no');
   await i18n.changeLanguage('ar');
   expect(describeError(error)).not.toMatch(/[a-z]/i);

@@ -1,5 +1,5 @@
 import { Segments } from '@/components/ui';
-import { languageNames, useLanguage, useText } from '@/i18n';
+import { languageNames, useCurrentLanguage, useText } from '@/i18n';
 import { authText } from '@/i18n/auth';
 import { chooseLanguage } from '@/services/language';
 
@@ -11,7 +11,7 @@ export function LanguageChoice() {
     <Segments
       label={t('language')}
       options={options}
-      value={useLanguage()}
+      value={useCurrentLanguage()}
       onChange={(language) => void chooseLanguage(language)}
     />
   );

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Text as SvgText } from 'react-native-svg';
 import { chartColors, colors, fonts, radius, sizes } from '@/constants/tokens';
-import { directionOf, useLanguage } from '@/i18n';
+import { directionOf, useCurrentLanguage } from '@/i18n';
 import { Column, Inline, Text } from '../ui';
 import { axisTicks, shortNumber } from './scale';
 
@@ -44,7 +44,7 @@ export function ChartFrame({
   children,
   ...props
 }: ChartProps & { children: (plot: Plot) => ReactNode }) {
-  const language = useLanguage();
+  const language = useCurrentLanguage();
   const [width, setWidth] = useState(0);
   const { ticks, low, high } = axisTicks([
     max,

@@ -4,7 +4,7 @@ import DropDownPicker from 'react-native-dropdown-picker';
 import { Icon, inputOutline, Row } from '@/components/ui';
 import { colors, fonts, shadows, space, typeScale } from '@/constants/tokens';
 import { useBranches } from '@/hooks';
-import { useLanguage, useText } from '@/i18n';
+import { useCurrentLanguage, useText } from '@/i18n';
 import { commonText } from '@/i18n/common';
 import { textSide } from '@/platform/direction';
 
@@ -12,7 +12,7 @@ const ALL = 'all';
 
 export function BranchPicker() {
   const t = useText(commonText);
-  const language = useLanguage();
+  const language = useCurrentLanguage();
   const { mine, selectedId = ALL, select } = useBranches();
   const [open, setOpen] = useState(false);
   const branches = mine.map(({ id, name }) => ({ value: id, label: name }));

@@ -6,7 +6,7 @@ import { textForCode, useText } from '@/i18n';
 import { commonText } from '@/i18n/common';
 import { describeError, errorsText, inEnglishOr } from '@/i18n/errors';
 import { dotted } from '@/i18n/format';
-import { ApiError } from '@/services/api';
+import { CallFailure } from '@/services/api';
 import { currentFormat } from '@/services/current-format';
 import { workingBranchId } from '@/services/branches';
 import { asRead, bodyOf, faultsOf, fieldNameOf, isBlank, isSame, withBlankRule } from './body';
@@ -21,7 +21,7 @@ function startingValue(field: Field) {
 }
 
 function refusedFields(error: unknown): [path: string, message: string][] {
-  if (!(error instanceof ApiError)) return [];
+  if (!(error instanceof CallFailure)) return [];
   const worded = textForCode(error.code, error.details);
   return Object.entries(error.fields).map(([path, english]) => [
     path,
@@ -89,7 +89,7 @@ export function useSchemaForm<Schema extends z.ZodType>(
   function describeFailure() {
     const error = refusal?.error;
     const saysMore =
-      refused.length === 0 || (error instanceof ApiError && 'shortages' in error.details);
+      refused.length === 0 || (error instanceof CallFailure && 'shortages' in error.details);
     if (error && saysMore) return describeError(error);
     const paths = Object.keys(errors);
     const stray = paths.find((path) => !hasField(path));
@@ -120,7 +120,7 @@ export function useSchemaForm<Schema extends z.ZodType>(
       saved.current = typed;
       reset(getValues());
     } catch (error) {
-      if (!(error instanceof ApiError)) console.error(error);
+      if (!(error instanceof CallFailure)) console.error(error);
       setRefusal({ error, values });
     }
     saving.current = false;

@@ -4,7 +4,7 @@ import { FormScreen, useApiForm } from '@/components/form';
 import { LoadedScreen } from '@/components/layout';
 import { Row, Rows } from '@/components/ui';
 import { useApiQuery, useBranches } from '@/hooks';
-import { useLanguage, useText } from '@/i18n';
+import { useCurrentLanguage, useText } from '@/i18n';
 import { inboxText } from '@/i18n/inbox';
 import { PermissionNotice } from './PermissionNotice';
 
@@ -19,7 +19,7 @@ const hour = {
 
 function Preferences({ saved }: { saved: ReplyOf<typeof notificationsApi.preferences> }) {
   const t = useText(inboxText);
-  const language = useLanguage();
+  const language = useCurrentLanguage();
   const { mine } = useBranches();
   const allBut = (others: string[]) =>
     mine.map(({ id }) => id).filter((id) => !others.includes(id));

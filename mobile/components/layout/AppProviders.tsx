@@ -8,7 +8,7 @@ import { slots } from '@/constants/slots';
 import { colors, fonts } from '@/constants/tokens';
 import { isMembership, MembershipContext, type Membership } from '@/contexts/membership';
 import { Slot, SlotsContext } from '@/contexts/slots';
-import { directionOf, useLanguage } from '@/i18n';
+import { directionOf, useCurrentLanguage } from '@/i18n';
 import { DirectionRoot } from '@/platform/direction';
 import { Layer } from '@/platform/layers';
 import { queryClient } from '@/services/query-client';
@@ -34,7 +34,7 @@ function MemberSession() {
 }
 
 export function AppProviders({ children }: { children: ReactNode }) {
-  const language = useLanguage();
+  const language = useCurrentLanguage();
   const theme = useMemo(() => paperTheme(fonts[language].regular), [language]);
   const covered = useOverlayOpen();
   const profile = useSessions(activeProfile);

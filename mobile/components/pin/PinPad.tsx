@@ -2,7 +2,7 @@ import { westernDigits } from '@erp/core/rules/typed-text';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, space } from '@/constants/tokens';
-import { directionOf, useLanguage, useText } from '@/i18n';
+import { directionOf, useCurrentLanguage, useText } from '@/i18n';
 import { describeError } from '@/i18n/errors';
 import { pinText } from '@/i18n/pin';
 import { haptics } from '@/platform/haptics';
@@ -27,7 +27,7 @@ interface PinPadProps {
 export function PinPad({ prompt, onPin }: PinPadProps) {
   const t = useText(pinText);
   // A keypad runs from left to right in every language.
-  const mirrored = directionOf(useLanguage()) === 'rtl';
+  const mirrored = directionOf(useCurrentLanguage()) === 'rtl';
   // Keys can come faster than renders.
   const digits = useRef('');
   const [count, setCount] = useState(0);

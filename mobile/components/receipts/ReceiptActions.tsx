@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useBranches, useBusiness } from '@/hooks';
-import { languageNames, useLanguage, useText } from '@/i18n';
+import { languageNames, useCurrentLanguage, useText } from '@/i18n';
 import { commonText } from '@/i18n/common';
 import { receiptsText } from '@/i18n/receipts';
 import { printDocument, sharePdf } from '@/platform/print';
@@ -25,7 +25,7 @@ export function usePrintReceipt(receipt: Receipt) {
 function FormatDialog({ onClose }: { onClose: () => void }) {
   const t = useText(receiptsText);
   const common = useText(commonText);
-  const appLanguage = useLanguage();
+  const appLanguage = useCurrentLanguage();
   const format = useReceiptFormat();
   const change = (changes: Partial<ReceiptFormat>) =>
     void usePreferences.setState({ receipt: { ...format, ...changes } });

@@ -6,14 +6,14 @@ import { useState } from 'react';
 import { commonText } from '@/i18n/common';
 import { describeError } from '@/i18n/errors';
 import { countsText } from '@/i18n/reconciliations';
-import { ApiError, call, hasCode } from '@/services/api';
+import { CallFailure, call, hasCode } from '@/services/api';
 import { isOnline } from '@/services/connection';
 import { isCounted, readCount, type TypedCount } from './count-draft';
 import { useCountDraft } from './useCountDraft';
 
 /** The server's refusal, by the items whose lines it names. */
 function refusalsOf(error: unknown, sent: readonly TypedCount[]): Record<string, string> {
-  if (!(error instanceof ApiError)) return {};
+  if (!(error instanceof CallFailure)) return {};
   if (error.code === 'count_overtaken') {
     const itemIds = error.details.itemIds as string[];
     return Object.fromEntries(itemIds.map((id) => [id, countsText.t('overtaken')]));

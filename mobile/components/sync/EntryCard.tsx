@@ -10,7 +10,7 @@ import { dotted } from '@/i18n/format';
 import { payingText } from '@/i18n/paying';
 import { receiptsText } from '@/i18n/receipts';
 import { syncText } from '@/i18n/sync';
-import { ApiError } from '@/services/api';
+import { CallFailure } from '@/services/api';
 import { kinds, type Entry, type SaleEntry } from '@/services/till/entries';
 import { lineOfMissingItem, withItemRestored } from '@/services/till/mend';
 import { receiptOf, type Receipt } from '@/services/till/receipt';
@@ -75,7 +75,9 @@ function Remedies({ entry }: { entry: Entry }) {
       <Notice
         tone="warning"
         title={
-          refusal ? describeError(new ApiError(refusal.status, refusal)) : t('signedOut', { name })
+          refusal
+            ? describeError(new CallFailure(refusal.status, refusal))
+            : t('signedOut', { name })
         }
         text={t(`advice.${advice}`, { name })}
       />

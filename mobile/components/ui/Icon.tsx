@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { directionOf, useLanguage } from '@/i18n';
+import { directionOf, useCurrentLanguage } from '@/i18n';
 import { useInk, type Ink } from './Text';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
@@ -7,7 +7,7 @@ export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 const POINTS_ALONG_TEXT = /^(arrow|chevron)-(left|right)$|^(logout|send)/;
 
 export function Icon({ name, size = 22, tone }: { name: IconName; size?: number; tone?: Ink }) {
-  const mirrored = directionOf(useLanguage()) === 'rtl' && POINTS_ALONG_TEXT.test(name);
+  const mirrored = directionOf(useCurrentLanguage()) === 'rtl' && POINTS_ALONG_TEXT.test(name);
   return (
     <MaterialCommunityIcons
       aria-hidden

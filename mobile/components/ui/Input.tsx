@@ -2,7 +2,7 @@ import type { Ref } from 'react';
 import { StyleSheet, type TextInput as NativeInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { colors, sizes, space } from '@/constants/tokens';
-import { directionOf, useLanguage } from '@/i18n';
+import { directionOf, useCurrentLanguage } from '@/i18n';
 
 export interface InputProps extends Omit<TextInputProps, 'label' | 'error' | 'ref'> {
   /** Read out by screen readers; `Labelled` shows it. */
@@ -14,7 +14,7 @@ export interface InputProps extends Omit<TextInputProps, 'label' | 'error' | 're
 
 export function Input({ label, invalid, small, style, contentStyle, ref, ...rest }: InputProps) {
   // Unlike a text, an input is not mirrored on any platform.
-  const textAlign = directionOf(useLanguage()) === 'rtl' ? 'right' : 'left';
+  const textAlign = directionOf(useCurrentLanguage()) === 'rtl' ? 'right' : 'left';
   return (
     <TextInput
       mode="outlined"

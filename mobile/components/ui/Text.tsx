@@ -2,7 +2,7 @@ import { use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { colors, fonts, tones, typeScale, type Tone, type Weight } from '@/constants/tokens';
 import { OnCardContext } from '@/contexts/placement';
-import { useLanguage } from '@/i18n';
+import { useCurrentLanguage } from '@/i18n';
 import { textSide } from '@/platform/direction';
 
 export type Ink = Tone | 'muted' | 'onBrand';
@@ -32,7 +32,7 @@ export function Text({
   style,
   ...rest
 }: TextProps) {
-  const language = useLanguage();
+  const language = useCurrentLanguage();
   const { weight: usualWeight, ...size } = typeScale[variant];
   return (
     <NativeText

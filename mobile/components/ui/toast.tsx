@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { colors, radius, shadows, sizes, space, tones } from '@/constants/tokens';
 import { describeError } from '@/i18n/errors';
-import { ApiError } from '@/services/api/errors';
+import { CallFailure } from '@/services/api/errors';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -12,7 +12,7 @@ export const toast = {
   info: (text: string) => Toast.show({ type: 'info', text1: text }),
   /** Takes a text, or anything that was thrown. */
   error(error: unknown) {
-    if (error instanceof Error && !(error instanceof ApiError)) console.error(error);
+    if (error instanceof Error && !(error instanceof CallFailure)) console.error(error);
     const text1 = typeof error === 'string' ? error : describeError(error);
     Toast.show({ type: 'error', text1, visibilityTime: 6000 });
   },

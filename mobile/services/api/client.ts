@@ -2,7 +2,7 @@ import { authApi } from '@erp/core/api/auth';
 import { fillPath, type Endpoint, type ReplyOf, type RequestOf } from '@erp/core/api/endpoint';
 import type { Tokens } from '@erp/core/schemas/auth';
 import axios from 'axios';
-import { ApiError, hasStatus, isUnreachable, toApiError } from './errors';
+import { CallFailure, hasStatus, isUnreachable, toCallFailure } from './errors';
 
 const CALL_TIMEOUT_MS = 15_000;
 
@@ -50,7 +50,7 @@ export function createApiClient(options: ClientOptions) {
   const http = axios.create({ timeout: CALL_TIMEOUT_MS });
   http.interceptors.request.use((config) => Object.assign(config, { baseURL: `${address()}/api` }));
   http.interceptors.response.use(undefined, (failure) => {
-    const error = toApiError(failure);
+    const error = toCallFailure(failure);
     if (isUnreachable(error)) options.onUnreachable?.();
     throw error;
   });
@@ -72,7 +72,10 @@ export function createApiClient(options: ClientOptions) {
     if (endpoint.produces || request.responseType || typeof data === 'object') return data;
     // A hotspot answers every call with its own page, which must not be stored as a reply.
     options.onUnreachable?.();
-    throw new ApiError(0, { code: 'unreachable', message: 'The reply did not come from the API' });
+    throw new CallFailure(0, {
+      code: 'unreachable',
+      message: 'The reply did not come from the API',
+    });
   }
 
   async function renew(refused: Tokens): Promise<Tokens | null> {

@@ -1,7 +1,7 @@
 import { errorReply, type ErrorReply } from '@erp/core/schemas/common';
 import { isAxiosError, isCancel } from 'axios';
 
-export class ApiError extends Error {
+export class CallFailure extends Error {
   /** 0 when no reply came. */
   readonly status: number;
   readonly code: string;
@@ -18,10 +18,10 @@ export class ApiError extends Error {
 }
 
 export const hasStatus = (error: unknown, status: number) =>
-  error instanceof ApiError && error.status === status;
+  error instanceof CallFailure && error.status === status;
 
-export const hasCode = (error: unknown, code: string): error is ApiError =>
-  error instanceof ApiError && error.code === code;
+export const hasCode = (error: unknown, code: string): error is CallFailure =>
+  error instanceof CallFailure && error.code === code;
 
 /** No reply came, so a write may or may not have been made. */
 export const isUnreachable = (error: unknown) => hasStatus(error, 0);
@@ -35,9 +35,9 @@ function readRefusal(body: unknown) {
   }
 }
 
-export function toApiError(error: unknown): unknown {
+export function toCallFailure(error: unknown): unknown {
   if (!isAxiosError(error)) return error;
   const { response, message } = error;
-  if (response?.status) return new ApiError(response.status, readRefusal(response.data));
-  return isCancel(error) ? error : new ApiError(0, { code: 'unreachable', message });
+  if (response?.status) return new CallFailure(response.status, readRefusal(response.data));
+  return isCancel(error) ? error : new CallFailure(0, { code: 'unreachable', message });
 }

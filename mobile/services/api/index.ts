@@ -6,7 +6,7 @@ import type { z } from 'zod';
 import { activeClient } from '../sessions';
 import type { AnyRequest, ApiClient, CallOptions, RequestArgs } from './client';
 
-export { ApiError, hasCode, hasStatus, isUnreachable } from './errors';
+export { CallFailure, hasCode, hasStatus, isUnreachable } from './errors';
 
 /** Calls the API as the active user. */
 export const call: ApiClient['call'] = (endpoint, ...request) =>

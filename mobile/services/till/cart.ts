@@ -4,7 +4,7 @@ import type { Business } from '@erp/core/schemas/business';
 import type { CatalogueCustomer, CatalogueItem } from '@erp/core/schemas/catalogue';
 import { MAX_LINES } from '@erp/core/schemas/common';
 import { v4 as newId } from 'uuid';
-import { ApiError } from '../api/errors';
+import { CallFailure } from '../api/errors';
 import type { Items } from './known-items';
 
 export interface Discount {
@@ -59,7 +59,7 @@ export function addLine(cart: Cart, added: Omit<Line, 'key'>): Cart {
     isPlain(added) && cart.lines.find((line) => line.item.id === added.item.id && isPlain(line));
   if (same) return { ...stepLine(cart, same.key, added.qty), latest: same.key };
   if (cart.lines.length >= MAX_LINES) {
-    throw new ApiError(400, {
+    throw new CallFailure(400, {
       code: 'cart_full',
       message: 'The cart is full',
       details: { max: MAX_LINES },

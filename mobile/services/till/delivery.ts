@@ -1,17 +1,17 @@
 import { meApi } from '@erp/core/api/auth';
-import { ApiError } from '../api/errors';
+import { CallFailure } from '../api/errors';
 import { kinds, type Entry } from './entries';
 import type { Surroundings } from './surroundings';
 
 type Outcome =
   | { is: 'posted'; reply: unknown }
-  | { is: 'refused'; error: ApiError }
+  | { is: 'refused'; error: CallFailure }
   | { is: 'signedOut' }
   | { is: 'unanswered' };
 
 function outcomeOf(error: unknown): Outcome {
   // A proxy's or a hotspot's page is not the server's word on the entry.
-  if (!(error instanceof ApiError) || error.code === 'bad_reply') return { is: 'unanswered' };
+  if (!(error instanceof CallFailure) || error.code === 'bad_reply') return { is: 'unanswered' };
   if (error.status === 401) return { is: 'signedOut' };
   const passing = [0, 408, 429].includes(error.status) || error.status >= 500;
   return passing ? { is: 'unanswered' } : { is: 'refused', error };

@@ -1,5 +1,5 @@
 import type { Actor } from '@erp/core/schemas/members';
-import { ApiError } from '../api/errors';
+import { CallFailure } from '../api/errors';
 import { deliver } from './delivery';
 import { QUEUE_VERSION, senderOf, type Entry, type Work } from './entries';
 import { storedEntries } from './stored-entries';
@@ -10,7 +10,7 @@ import { coalesce, within } from '../waiting';
 const STRUCK_OFF_TOGETHER = 25;
 
 const notStored = () =>
-  new ApiError(507, { code: 'not_stored', message: 'The device could not store this' });
+  new CallFailure(507, { code: 'not_stored', message: 'The device could not store this' });
 
 /** Holds what the till has done until the server has it. `onPosted` hears each replayed reply. */
 export function createQueue(

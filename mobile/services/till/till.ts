@@ -4,7 +4,7 @@ import type { NewCustomer } from '@erp/core/schemas/customers';
 import type { QuickItem } from '@erp/core/schemas/items';
 import type { Actor } from '@erp/core/schemas/members';
 import type { NewSale, Sale } from '@erp/core/schemas/sales';
-import { ApiError } from '../api/errors';
+import { CallFailure } from '../api/errors';
 import type { Bill } from './cart';
 import { createCatalogue } from './catalogue';
 import { createCounter } from './counter';
@@ -106,7 +106,7 @@ export function createTill(around: Surroundings) {
   async function check(bill: Bill, station: Station) {
     const { permissions } = station.member;
     if (!permissions.includes('pos.discount') && changesTerms(bill)) {
-      throw new ApiError(403, {
+      throw new CallFailure(403, {
         code: 'discount_not_allowed',
         message: 'You may not give a discount',
       });
@@ -117,7 +117,7 @@ export function createTill(around: Surroundings) {
     await within(around.timing.freshenMs, catalogue.levels.refresh());
     const shortages = shortagesOf(bill, station);
     if (shortages.length === 0) return;
-    throw new ApiError(409, {
+    throw new CallFailure(409, {
       code: 'insufficient_stock',
       message: 'Insufficient stock',
       details: { shortages },

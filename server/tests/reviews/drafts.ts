@@ -1,6 +1,6 @@
 import { fillPath } from '@erp/core/api/endpoint';
 import { expect, test } from 'vitest';
-import { ApiError } from '../../../mobile/services/api/errors';
+import { CallFailure } from '../../../mobile/services/api/errors';
 import { createDraft, ratingField } from '../../../mobile/services/reviews/draft';
 import { accepted, times } from '../support';
 
@@ -8,9 +8,9 @@ import { accepted, times } from '../support';
 async function openOn(client, review) {
   const device = { online: true };
   async function call({ method, path }, { params, body }) {
-    if (!device.online) throw new ApiError(0, { code: 'unreachable', message: '' });
+    if (!device.online) throw new CallFailure(0, { code: 'unreachable', message: '' });
     const reply = await client.send({ method, path: fillPath(path, params), body });
-    if (reply.status >= 400) throw new ApiError(reply.status, reply.body.error);
+    if (reply.status >= 400) throw new CallFailure(reply.status, reply.body.error);
     return reply.body;
   }
   return Object.assign(device, createDraft(await client.get(review), call));

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { routes } from '../../routes';
 
-class ApiError extends Error {
+class CallFailure extends Error {
   constructor({ status, body }, { method, path }) {
     super();
     Object.assign(this, { status, call: `${method} ${path}` }, body.error);
@@ -75,7 +75,7 @@ export class Client {
       this.tokens = await tokens.next;
       response = await this.send(request);
     }
-    if (response.status >= 400) throw new ApiError(response, request);
+    if (response.status >= 400) throw new CallFailure(response, request);
     if (!endpoint.produces) endpoint.reply.parse(response.body);
     await this.server.afterCall?.(request, this, response);
     return response.body;

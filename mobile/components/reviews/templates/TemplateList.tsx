@@ -4,14 +4,15 @@ import { router } from 'expo-router';
 import { ListScreen } from '@/components/layout';
 import { pickOption } from '@/components/overlays';
 import { useFormat } from '@/hooks';
-import { languageNames, useLanguage, useText } from '@/i18n';
+import { languageNames, useCurrentLanguage, useText } from '@/i18n';
 import { dotted } from '@/i18n/format';
 import { templatesText } from '@/i18n/review-templates';
 
 export function TemplateList() {
   const t = useText(templatesText);
   const format = useFormat();
-  const languages = useLanguage() === 'en' ? (['en', 'ar'] as const) : (['ar', 'en'] as const);
+  const languages =
+    useCurrentLanguage() === 'en' ? (['en', 'ar'] as const) : (['ar', 'en'] as const);
 
   async function begin() {
     const starters = languages.flatMap((language) =>

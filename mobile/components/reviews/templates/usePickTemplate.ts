@@ -2,14 +2,14 @@ import { reviewTemplatesApi } from '@erp/core/api/review-cycles';
 import { reviewStarters } from '@erp/core/review-starters';
 import { pickOption } from '@/components/overlays';
 import { useCan } from '@/hooks';
-import { useLanguage, useText } from '@/i18n';
+import { useCurrentLanguage, useText } from '@/i18n';
 import { templatesText } from '@/i18n/review-templates';
 import { readAll, write } from '@/services/api';
 
 /** Offers the business's templates and, to HR, the starters, one of which is added when chosen. */
 export function usePickTemplate() {
   const t = useText(templatesText);
-  const language = useLanguage();
+  const language = useCurrentLanguage();
   const mayAdd = useCan()(reviewTemplatesApi.create);
 
   return async (title: string) => {
