@@ -67,8 +67,10 @@ export async function takeBack({ roll, sales, model, money, post }, { cashier, b
   if (!sale) return;
   const [line, qty] = [roll.pick(sale.lines), roll.int(1, 2)];
   const body = { saleId: sale.id, branchId, lines: [{ itemId: line.item.id, qty }] };
-  const reply = await post(cashier, '/returns', body, qty <= line.left.qty);
-  if (reply) expect(reply.amount).toBe(money(model.takeBack(sale, line, qty, branchId)));
+  for (let visits = roll.int(1, 3); visits > 0; visits--) {
+    const reply = await post(cashier, '/returns', body, qty <= line.left.qty);
+    if (reply) expect(reply.amount).toBe(money(model.takeBack(sale, line, qty, branchId)));
+  }
 }
 
 export async function voidSale({ roll, sales, model, owner, post }) {
