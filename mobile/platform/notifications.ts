@@ -1,7 +1,7 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
-import { AppState, LogBox } from 'react-native';
+import { AppState } from 'react-native';
 import { inboxText } from '@/i18n/inbox';
 
 export type Tapped = { memberId: string; link: string; id?: string };
@@ -9,9 +9,6 @@ export type Tapped = { memberId: string; link: string; id?: string };
 const CHANNEL = 'inbox';
 const POLL_TASK = 'poll-inbox';
 const POLL_MINUTES = 15;
-
-// Expo Go complains at every start that it lacks remote push, which the app does not use.
-LogBox.ignoreLogs([/expo-notifications.* Expo Go/]);
 
 Notifications.setNotificationHandler({
   handleNotification: () =>

@@ -73,9 +73,9 @@ test.each([
   [{ min: '2026-01-01' }, 15],
   [{ min: '2026-03-16' }, 16],
   [{ max: '2026-03-10' }, 10],
-])('the calendar opens at the allowed day nearest to today: %j', (limits, day) => {
+])('the calendar opens at the allowed day nearest to today: %j', async (limits, day) => {
   render(<DateInput label="Due" value="" onChange={() => {}} {...limits} />);
-  fireEvent.press(screen.getByLabelText('Due'));
+  await act(async () => fireEvent.press(screen.getByLabelText('Due')));
   const { value } =
     Platform.OS === 'android'
       ? DateTimePickerAndroid.open.mock.lastCall[0]

@@ -2,6 +2,7 @@ import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { join } from 'node:path';
+import { commonText } from '@/i18n/common';
 import { openSession } from '@/services/auth';
 import { usePreferences } from '@/services/preferences';
 import { queryClient } from '@/services/query-client';
@@ -16,6 +17,7 @@ export async function signIn(tokens = shop.tokens) {
   await openSession(tokens);
 }
 
+import { commonText } from '@/i18n/common';
 async function readsFinished() {
   await waitFor(() => expect(queryClient.isFetching()).toBe(0), { timeout: 30_000, interval: 10 });
   await act(() => new Promise((resolve) => setTimeout(resolve)));
@@ -24,6 +26,6 @@ async function readsFinished() {
 /** Starts the whole app at a path. */
 export async function openApp(path = '/') {
   render(<ExpoRoot context={routeFiles} location={path} />);
-  await screen.findAllByRole('heading', {}, { timeout: 30_000, interval: 10 });
+  await until(() => screen.queryAllByRole('heading').length > 0);
   await readsFinished();
 }
