@@ -17,9 +17,16 @@ export async function signIn(tokens = shop.tokens) {
   await openSession(tokens);
 }
 
-import { commonText } from '@/i18n/common';
+const until = (holds) =>
+  waitFor(() => expect(holds()).toBe(true), { timeout: 30_000, interval: 10 });
+
+// A screen may start a second read only once it has drawn the first.
+const isLoaded = () =>
+  queryClient.isFetching() === 0 &&
+  screen.queryAllByLabelText(commonText.t('loading')).length === 0;
+
 async function readsFinished() {
-  await waitFor(() => expect(queryClient.isFetching()).toBe(0), { timeout: 30_000, interval: 10 });
+  await until(isLoaded);
   await act(() => new Promise((resolve) => setTimeout(resolve)));
 }
 
