@@ -32,7 +32,9 @@ const claim = ({ engine }: Services, now: Date) =>
   });
 
 const tellOfFailure = dailyJob('backup failure', (ctx) =>
-  notify(ctx, [{ kind: 'backup_failed', to: { anyOf: ['admin'] }, values: {}, link: '/settings/backups' }]),
+  notify(ctx, [
+    { kind: 'backup_failed', to: { anyOf: ['admin'] }, values: {}, link: '/settings/backups' },
+  ]),
 );
 
 export const dailyBackup = (stopping?: AbortSignal): Job => ({

@@ -54,7 +54,7 @@ function Remedies({ entry }: { entry: Entry }) {
   const today = useFormat().today();
   const can = useCan();
   const { userId } = useMember();
-  const { resend } = useTill().queue;
+  const { queue } = useTill();
   const { refusal, sellerName: name } = entry;
   const advice = adviceFor(entry);
   const maySend =
@@ -67,7 +67,7 @@ function Remedies({ entry }: { entry: Entry }) {
       initial: { dueDate: today },
       fields: [{ name: 'dueDate', type: 'date', label: payingText.t('dueDate'), min: today }],
     });
-    if (changes) await resend([{ ...sale, body: { ...sale.body, ...changes } }]);
+    if (changes) await queue.resend([{ ...sale, body: { ...sale.body, ...changes } }]);
   }
 
   return (
@@ -87,7 +87,7 @@ function Remedies({ entry }: { entry: Entry }) {
             advice === 'missingItem' && {
               label: t('restoreItem'),
               kind: 'primary',
-              onPress: () => resend(withItemRestored(entry)),
+              onPress: () => queue.resend(withItemRestored(entry)),
             },
           entry.kind === 'sale' &&
             advice === 'dueDate' && {
@@ -98,9 +98,9 @@ function Remedies({ entry }: { entry: Entry }) {
           maySend &&
             (entry.senderId ?? entry.sellerId) !== userId && {
               label: t('sendAsMe'),
-              onPress: () => resend([{ ...entry, senderId: userId }]),
+              onPress: () => queue.resend([{ ...entry, senderId: userId }]),
             },
-          refusal && { label: common('retry'), onPress: () => resend([entry]) },
+          refusal && { label: common('retry'), onPress: () => queue.resend([entry]) },
         ]}
       />
     </Column>

@@ -24,7 +24,7 @@ export function SoldDialog({ sold, onClose }: { sold: Sold; onClose: () => void 
   const queued = useQueue().entries.find(({ body }) => body.id === receipt.id && !sold.sale);
   const change = changeDue(receipt);
 
-  useEffect(haptics.success, []);
+  useEffect(() => haptics.success(), []);
   useKeys(({ key, on }) => {
     if (key === 'F9') void print();
     else if (key === 'Enter' && on === 'nothing') onClose();
