@@ -33,7 +33,7 @@ export const remarksText = defineText('importRemarks', {
     needs_branch: 'تُرك هذا العمود: اختر فرعًا ثم استورد الملف من جديد',
     needs_permission: 'تُرك هذا العمود: دورك لا يسمح به',
     leaves_before_hire: 'آخر يوم عمل يسبق تاريخ التعيين',
-    own_salary: 'المالك وحده يستطيع تغيير راتبه',
+    own_salary: 'المالك وحده يستطيع تغيير راتبه أو تواريخ عمله أو حالته',
     nothing_to_import: 'ليس في الصف ما يُستورد',
     total_row: 'هذا صف إجمالي',
     repeated_header: 'هذا الصف تكرار للعناوين',

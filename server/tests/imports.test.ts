@@ -167,3 +167,41 @@ test('an import of employees keeps to the caller’s branches, and never raises 
     'Officer 100.00',
   ]);
 });
+
+test('a row that would change the caller’s own paid days is reported, and the rest go in', async () => {
+  const shop = await openShop(server);
+  const officer = await shop.hire('HR officer');
+  const own = await shop.owner.post('/employees', {
+    branchId: shop.main,
+    name: 'Officer',
+    salary: 100,
+    userId: officer.userId,
+  });
+
+  const report = await bring(officer, 'employees', [
+    'Name,Salary,Hire date',
+    'Officer,100,2020-01-15',
+    'Baker,200,2021-02-15',
+  ]);
+  expect(report).toMatchObject({ created: 1, errors: [{ code: 'own_salary' }] });
+  expect(await shop.owner.get(`/employees/${own.id}`)).toEqual(own);
+});
+
+test('a new customer cannot take the id of an imported one', async () => {
+  const shop = await openShop(server);
+  await bring(shop.owner, 'customers', ['Name,Phone', 'Hill Cafe,01005550101']);
+  const [{ id }] = await shop.owner.all('/customers');
+  const refusal = await shop.refusal(() => shop.owner.post('/customers', { id, name: 'Other' }));
+  expect(refusal.code).toBe('id_reused');
+});
+
+test('archiving an item by import resolves its alert, and bringing it back raises one', async () => {
+  const shop = await openShop(server);
+  const { name, sku } = await shop.addItem({ qty: 2, reorderLevel: 5 });
+  async function alertsOnce(archived) {
+    await bring(shop.owner, 'items', ['Name,SKU,Archived', `${name},${sku},${archived}`]);
+    return shop.owner.all('/alerts', { active: true });
+  }
+  expect(await alertsOnce('yes')).toHaveLength(0);
+  expect(await alertsOnce('no')).toHaveLength(1);
+});

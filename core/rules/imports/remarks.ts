@@ -28,7 +28,7 @@ export const remarkTexts = {
   needs_branch: 'This column was left out: choose a branch and import the file again',
   needs_permission: 'This column was left out: your role does not allow it',
   leaves_before_hire: 'The last day is before the hire date',
-  own_salary: 'Only the Owner can change their own salary',
+  own_salary: 'Only the Owner can change their own salary, dates or status',
   nothing_to_import: 'The row holds nothing to import',
   total_row: 'The row is a total',
   repeated_header: 'The row repeats the header',

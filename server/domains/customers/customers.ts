@@ -6,8 +6,9 @@ import { customers, sales } from '../../db/schema';
 import { notFound } from '../../failure';
 import { debtsWhere } from '../debts/owed';
 import type { Context } from '../shared/context';
+import { idReused } from '../shared/once';
 import { listPage } from '../shared/paging';
-import { byId, findRow, matching, own } from '../shared/rows';
+import { byId, findRow, hasRow, matching, own } from '../shared/rows';
 
 const debts = (ctx: Context, condition?: SQL) =>
   sql`from ${sales} where ${debtsWhere(ctx, eq(sales.customerId, customers.id), condition)}`;
@@ -54,7 +55,9 @@ export function saveCustomers(ctx: Context, given: readonly NewCustomer[]) {
   ctx.announce({ topic: 'customers' }, { anyOf: seesSales });
 }
 
-export function createCustomer(ctx: Context, input: NewCustomer) {
+export async function createCustomer(ctx: Context, input: NewCustomer) {
+  // Imported customers came from no request, so nothing else guards their ids.
+  if (await hasRow(ctx, customers, eq(customers.id, input.id))) throw idReused();
   saveCustomers(ctx, [input]);
   return getCustomer(ctx, input.id);
 }

@@ -74,7 +74,7 @@ export async function createEmployee(ctx: Context, input: NewEmployee) {
 }
 
 /** The fields that decide which days are paid. */
-const paidDays = ['hireDate', 'leaveDate', 'active'] as const;
+export const paidDays = ['hireDate', 'leaveDate', 'active'] as const;
 
 export async function updateEmployee(ctx: Context, id: string, input: EmployeeChanges) {
   const { salary, salaryFrom, ...changes } = input;

@@ -4,7 +4,7 @@ import type { PlannedRow } from '@erp/core/rules/imports/plan';
 import { getTableColumns } from 'drizzle-orm';
 import { employees, salaries } from '../../db/schema';
 import { salaryIn, type EmployeeRow } from '../employees/read';
-import { createEmployees, updateEmployee } from '../employees/write';
+import { createEmployees, paidDays, updateEmployee } from '../employees/write';
 import { firstOpenMonth, holdPayroll } from '../payroll/months';
 import { inBranches, requireBranch } from '../shared/access';
 import type { Context } from '../shared/context';
@@ -27,9 +27,12 @@ function compareEmployee(
 ) {
   const changes = differences(before, values);
   const leftOut: RowOutcome['leftOut'] = [];
-  if (changes.salary && before?.userId === member.userId && !member.isOwner) {
-    delete changes.salary;
-    leftOut.push(['partial', 'own_salary', 'salary']);
+  if (before?.userId === member.userId && !member.isOwner) {
+    for (const field of ['salary', ...paidDays] as const) {
+      if (changes[field] === undefined) continue;
+      delete changes[field];
+      leftOut.push(['partial', 'own_salary', field === 'active' ? 'status' : field]);
+    }
   }
   const { name = '', hireDate, leaveDate } = { ...before, ...changes };
   if (hireDate && leaveDate && leaveDate < hireDate) {

@@ -96,6 +96,8 @@ async function updateItems(ctx: Context, compared: Compared[]) {
   }
 }
 
+const decidesAlerts = ['reorderLevel', 'tracked', 'archived'] as const;
+
 async function saveItems(ctx: Context, compared: Compared[], branchId: string | undefined) {
   await updateItems(ctx, compared);
   const created = compared
@@ -114,7 +116,7 @@ async function saveItems(ctx: Context, compared: Compared[], branchId: string | 
   }
   // After the opening stock, so that a new level is not held against the empty shelf before it.
   const rewatched = compared.filter(
-    ({ isNew, changes }) => !isNew && ('reorderLevel' in changes || 'tracked' in changes),
+    ({ isNew, changes }) => !isNew && decidesAlerts.some((field) => field in changes),
   );
   if (rewatched.length > 0) await reviewItems(ctx, idsOf(rewatched));
   if (compared.some(({ fields }) => fields.length > 0)) announceItems(ctx);
