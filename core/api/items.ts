@@ -34,8 +34,8 @@ export const itemsApi = {
   create: endpoint({
     method: 'POST',
     path: '/items',
-    summary: 'Create an item',
-    access: ['items.manage'],
+    summary: 'Create an item; from someone who only sells, an untracked one',
+    access: ['items.manage', 'pos.sell'],
     body: newItem,
     reply: stockedItem,
   }),

@@ -76,6 +76,14 @@ describe('items', () => {
     expect(twin.barcode).toBeNull();
   });
 
+  test('a cashier’s item is untracked on the ordinary route too, and takes no cost', async () => {
+    const cashier = await shop.hire('Cashier');
+    const create = (more) =>
+      cashier.post('/items', { name: 'Found', sku: 'F1', price: 3, ...more });
+    expect((await shop.refusal(() => create({ cost: 1 }))).status).toBe(403);
+    expect(await create()).toMatchObject({ sku: 'F1', tracked: false, incomplete: true });
+  });
+
   test('a first cost is opening equity, and a later one a revaluation', async () => {
     const item = await shop.addItem({ qty: 10, cost: 0 });
     await owner.patch(`/items/${item.id}`, { cost: 4 });

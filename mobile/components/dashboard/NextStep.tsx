@@ -10,7 +10,7 @@ import { dashboardText } from '@/i18n/dashboard';
 import { importsText } from '@/i18n/imports';
 
 const steps = {
-  add_item: { number: 1, icon: 'tag-plus-outline', href: '/items/new', access: itemsApi.create },
+  add_item: { number: 1, icon: 'tag-plus-outline', href: '/items/new', access: itemsApi.update },
   receive_stock: {
     number: 2,
     icon: 'package-down',

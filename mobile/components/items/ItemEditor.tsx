@@ -24,7 +24,8 @@ export function NewItem() {
     fields: useItemFields(),
     onSaved: ({ id }) => router.replace(`/items/${id}`),
   });
-  return <FormScreen title={t('newItem')} form={form} />;
+  // A cashier creates items at the till, with fewer fields.
+  return <FormScreen title={t('newItem')} form={form} access={itemsApi.update} />;
 }
 
 function ItemChanges({ item }: { item: Item }) {

@@ -54,7 +54,7 @@ export function ItemList() {
         href: `/items/${item.id}`,
         ...standing(item),
       })}
-      create={{ label: t('newItem'), href: '/items/new', access: itemsApi.create }}
+      create={{ label: t('newItem'), href: '/items/new', access: itemsApi.update }}
       empty={{ icon: 'tag-outline', title: t('none'), text: t('noneHelp') }}
       pane={(item) => <ItemDetail id={item.id} />}
     />

@@ -80,7 +80,7 @@ export function StockList() {
         action: {
           label: items('newItem'),
           icon: 'plus',
-          access: itemsApi.create,
+          access: itemsApi.update,
           onPress: () => router.push('/items/new'),
         },
       }}

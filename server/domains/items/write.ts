@@ -4,9 +4,9 @@ import { DONE } from '@erp/core/schemas/common';
 import type { ItemChanges, NewItem, QuickItem } from '@erp/core/schemas/items';
 import { FOREIGN_KEY_VIOLATION, sqlState } from '../../db/errors';
 import { deletedItems, items } from '../../db/schema';
-import { refused } from '../../failure';
+import { noAccess, refused } from '../../failure';
 import { reviewItems } from '../alerts/review';
-import { requirePermission } from '../shared/access';
+import { can, requirePermission } from '../shared/access';
 import { audit } from '../shared/audit';
 import type { BusinessContext, Context } from '../shared/context';
 import { byId, findRow, only } from '../shared/rows';
@@ -18,7 +18,7 @@ import { getItem } from './read';
 export const announceItems = (ctx: BusinessContext) =>
   ctx.announce({ topic: 'items' }, { anyOf: seesStock });
 
-export async function createItem(ctx: Context, input: NewItem & { incomplete?: boolean }) {
+async function insertItem(ctx: Context, input: NewItem & { incomplete?: boolean }) {
   const identity = identityOf(input);
   const clash = await findClash(ctx, identity);
   if (clash) throw clash;
@@ -33,7 +33,15 @@ export async function createItem(ctx: Context, input: NewItem & { incomplete?: b
 export async function createItemAtTill(ctx: Context, { queuedAt, ...input }: QuickItem) {
   // An item made offline has been sold already, so it gives up a barcode that was taken meanwhile.
   const barcode = queuedAt && (await findClash(ctx, identityOf(input))) ? null : input.barcode;
-  return createItem(ctx, { ...input, barcode, tracked: false, incomplete: true });
+  return insertItem(ctx, { ...input, barcode, tracked: false, incomplete: true });
+}
+
+const sellersFields = ['id', 'name', 'sku', 'barcode', 'price'];
+
+export function createItem(ctx: Context, input: NewItem) {
+  if (can(ctx, 'items.manage')) return insertItem(ctx, input);
+  if (Object.keys(input).some((field) => !sellersFields.includes(field))) throw noAccess();
+  return createItemAtTill(ctx, input);
 }
 
 export async function updateItem(ctx: Context, id: string, changes: ItemChanges) {
