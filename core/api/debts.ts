@@ -1,5 +1,5 @@
 import { seesDebts, seesSales } from '../permissions';
-import { pageOf, reasonedAction } from '../schemas/common';
+import { pageOf, pageQuery, reasonedAction } from '../schemas/common';
 import {
   debtPayment,
   debtPaymentQuery,
@@ -25,6 +25,15 @@ export const debtsApi = {
     access: ['debts.collect'],
     body: newDebtPayment,
     reply: debtPayment,
+  }),
+  salePayments: endpoint({
+    method: 'GET',
+    path: '/sales/:id/payments',
+    summary: 'List the payments and write-offs that met one sale, newest first',
+    access: seesDebts,
+    query: pageQuery,
+    reply: pageOf(debtPayment),
+    topics: ['sales'],
   }),
   payLumpSum: endpoint({
     method: 'POST',

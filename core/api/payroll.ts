@@ -7,7 +7,7 @@ import {
   runApproval,
   runDraft,
   runQuery,
-  runSummary,
+  listedRun,
 } from '../schemas/payroll';
 import { endpoint } from './endpoint';
 
@@ -20,7 +20,7 @@ export const payrollApi = {
     path: '/payroll',
     summary: 'List payroll runs, newest first',
     query: runQuery,
-    reply: pageOf(runSummary),
+    reply: pageOf(listedRun),
   }),
   get: endpoint({
     ...read,

@@ -5,8 +5,9 @@ import {
   boqLineChanges,
   certificate,
   certificateChanges,
-  certificateHead,
+  certificateQuery,
   collection,
+  listedCertificate,
   newBoqLine,
   newCertificate,
   newProject,
@@ -81,6 +82,14 @@ export const boqApi = {
     reply: pageOf(boqLine),
     topics,
   }),
+  get: endpoint({
+    method: 'GET',
+    path: '/projects/:id/boq/:lineId',
+    summary: 'One BOQ line',
+    access,
+    reply: boqLine,
+    topics,
+  }),
   add: endpoint({
     method: 'POST',
     path: '/projects/:id/boq',
@@ -91,7 +100,7 @@ export const boqApi = {
   }),
   update: endpoint({
     method: 'PATCH',
-    path: '/boq-lines/:id',
+    path: '/projects/:id/boq/:lineId',
     summary: 'Change a BOQ line that is not yet certified',
     access,
     body: boqLineChanges,
@@ -99,7 +108,7 @@ export const boqApi = {
   }),
   delete: endpoint({
     method: 'DELETE',
-    path: '/boq-lines/:id',
+    path: '/projects/:id/boq/:lineId',
     summary: 'Delete a BOQ line that is not yet certified',
     access,
     reply: done,
@@ -162,10 +171,10 @@ export const certificatesApi = {
   list: endpoint({
     method: 'GET',
     path: '/certificates',
-    summary: 'List certificates, without their lines',
+    summary: 'List certificates',
     access,
-    query: ofProjectQuery,
-    reply: pageOf(certificateHead),
+    query: certificateQuery,
+    reply: pageOf(listedCertificate),
     topics,
   }),
   get: endpoint({

@@ -112,6 +112,9 @@ export const pageQuery = z.strictObject({
   cursor: z.string().max(2000).optional(),
 });
 export type PageQuery = z.output<typeof pageQuery>;
+/** With `brief`, a list leaves out the lines of its rows. */
+export const briefQuery = pageQuery.extend({ brief: flag.optional() });
+
 export const searchQuery = pageQuery.extend({ q: text().optional() });
 export type SearchQuery = z.output<typeof searchQuery>;
 

@@ -80,6 +80,8 @@ export const loanSummary = z.object({
   owed: decimal,
   nextDeduction: instalment.nullable(),
   lastMonth: month.nullable(),
+  /** The deductions still to come. */
+  schedule: z.array(instalment),
 });
 export type LoanSummary = z.output<typeof loanSummary>;
 
@@ -133,8 +135,6 @@ export const loanEntry = z.object({
 export type LoanEntry = z.output<typeof loanEntry>;
 
 export const loan = loanSummary.extend({
-  /** The deductions still to come. */
-  schedule: z.array(instalment),
   payWindow,
   /** Oldest first. */
   entries: z.array(loanEntry),

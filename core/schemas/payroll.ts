@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { day, decimal, id, month, pageQuery, searchQuery } from './common';
+import { briefQuery, day, decimal, id, month, searchQuery } from './common';
 
 export const runStatuses = ['draft', 'approved', 'paid'] as const;
 export type RunStatus = (typeof runStatuses)[number];
@@ -65,7 +65,11 @@ export type RunSummary = z.output<typeof runSummary>;
 export const payrollRun = runSummary.extend({ slips: z.array(payslip) });
 export type PayrollRun = z.output<typeof payrollRun>;
 
-export const runQuery = pageQuery.extend({ month: month.optional() });
+export const listedRun = runSummary.extend({
+  slips: z.array(z.object({ employeeId: id, ...payFigures })).optional(),
+});
+
+export const runQuery = briefQuery.extend({ month: month.optional() });
 export type RunQuery = z.output<typeof runQuery>;
 
 export const payslipQuery = searchQuery.extend({

@@ -16,7 +16,7 @@ const material = z.object({ rawItemId: id, name: z.string(), unit: z.string(), q
 
 export const bomHead = z.object({ finishedItemId: id, name: z.string(), unit: z.string() });
 
-export const bom = bomHead.extend({ lines: z.array(material) });
+export const bom = bomHead.extend({ lines: z.array(material.extend({ finishedItemId: id })) });
 export type Bom = z.output<typeof bom>;
 
 /** With no lines, the item has no bill of materials any more. */

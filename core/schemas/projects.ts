@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   action,
   amount,
+  briefQuery,
   day,
   decimal,
   id,
@@ -137,6 +138,13 @@ export const certificate = certificateHead.extend({
   ),
 });
 export type Certificate = z.output<typeof certificate>;
+
+export const listedCertificate = certificateHead.extend({
+  lines: z.array(z.object({ boqLineId: id, cumPercent: decimal })).optional(),
+});
+
+export const certificateQuery = briefQuery.extend({ projectId: id.optional() });
+export type CertificateQuery = z.output<typeof certificateQuery>;
 
 export const certificateChanges = z.strictObject({
   /** A BOQ line that is left out keeps its last certified percentage. */

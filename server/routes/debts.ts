@@ -1,6 +1,6 @@
 import { debtsApi } from '@erp/core/api/debts';
 import { getStatement } from '../domains/debts/owed';
-import { getPayment, listPayments } from '../domains/debts/read';
+import { getPayment, listPayments, listSalePayments } from '../domains/debts/read';
 import { reversePayment } from '../domains/debts/reverse';
 import { payLumpSum, paySale, writeOffDebt } from '../domains/debts/settle';
 import { route } from '../http/route';
@@ -8,6 +8,7 @@ import { route } from '../http/route';
 export const debtRoutes = [
   route(debtsApi.statement, (ctx, { params }) => getStatement(ctx, params.id)),
   route(debtsApi.paySale, (ctx, { params, body }) => paySale(ctx, params.id, body)),
+  route(debtsApi.salePayments, (ctx, { params, query }) => listSalePayments(ctx, params.id, query)),
   route(debtsApi.payLumpSum, (ctx, { params, body }) => payLumpSum(ctx, params.id, body)),
   route(debtsApi.writeOff, (ctx, { params, body }) => writeOffDebt(ctx, params.id, body)),
   route(debtsApi.payments, (ctx, { query }) => listPayments(ctx, query)),

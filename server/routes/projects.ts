@@ -1,5 +1,11 @@
 import { boqApi, certificatesApi, projectsApi, subcontractsApi } from '@erp/core/api/projects';
-import { addBoqLine, deleteBoqLine, listBoq, updateBoqLine } from '../domains/projects/boq';
+import {
+  addBoqLine,
+  deleteBoqLine,
+  getBoqLine,
+  listBoq,
+  updateBoqLine,
+} from '../domains/projects/boq';
 import {
   collectCertificate,
   discardCertificate,
@@ -34,9 +40,12 @@ export const projectRoutes = [
   route(projectsApi.costs, (ctx, { params, query }) => listCosts(ctx, params.id, query)),
 
   route(boqApi.list, (ctx, { params, query }) => listBoq(ctx, params.id, query)),
+  route(boqApi.get, (ctx, { params }) => getBoqLine(ctx, params.id, params.lineId)),
   route(boqApi.add, (ctx, { params, body }) => addBoqLine(ctx, params.id, body)),
-  route(boqApi.update, (ctx, { params, body }) => updateBoqLine(ctx, params.id, body)),
-  route(boqApi.delete, (ctx, { params }) => deleteBoqLine(ctx, params.id)),
+  route(boqApi.update, (ctx, { params, body }) =>
+    updateBoqLine(ctx, params.id, params.lineId, body),
+  ),
+  route(boqApi.delete, (ctx, { params }) => deleteBoqLine(ctx, params.id, params.lineId)),
 
   route(subcontractsApi.list, (ctx, { query }) => listSubcontracts(ctx, query)),
   route(subcontractsApi.get, (ctx, { params }) => getSubcontract(ctx, params.id)),

@@ -229,3 +229,22 @@ test.each([
   });
   expect(await remindersAt(midnight)).toHaveLength(2);
 });
+
+test('a sale lists its own payments, and the lump sums that met it', async () => {
+  await openAt('2031-03-01T10:00:00Z');
+  const [older, newer] = [await lend(1), await lend(1)];
+  await pay(older, 4);
+  await owner.post(`/customers/${customer.id}/payments`, { amount: 9 });
+  const amountsOf = async ({ id }) =>
+    (await owner.all(`/sales/${id}/payments`)).map(({ amount }) => amount).sort();
+  expect(await amountsOf(older)).toEqual(['4.00', '9.00']);
+  expect(await amountsOf(newer)).toEqual(['9.00']);
+});
+
+test('an overdue sale is exported as overdue', async () => {
+  await openAt('2031-03-01T10:00:00Z');
+  await lend(1);
+  server.clock.set('2031-03-11T10:00:00Z');
+  for (const list of ['sales', 'sale-lines'])
+    expect(String(await owner.get(`/exports/${list}`, { format: 'csv' }))).toContain('overdue');
+});

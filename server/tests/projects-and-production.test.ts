@@ -58,13 +58,32 @@ describe('a project', () => {
     const spare = await addLine(1, 8);
     const first = await draft([line, 50], [spare, 100]);
     expect(await codeOf(() => draft([line, 60]))).toBe('draft_exists');
-    await manager.patch(`/boq-lines/${line.id}`, { rate: 60 });
-    await manager.delete(`/boq-lines/${spare.id}`);
+    await manager.patch(`/projects/${projectId}/boq/${line.id}`, { rate: 60 });
+    await manager.delete(`/projects/${projectId}/boq/${spare.id}`);
     expect((await step(first, 'issue')).amount).toBe('300.00');
-    expect(await codeOf(() => manager.patch(`/boq-lines/${line.id}`, { rate: 1 }))).toBe(
+    expect(
+      await codeOf(() => manager.patch(`/projects/${projectId}/boq/${line.id}`, { rate: 1 })),
+    ).toBe('line_certified');
+    expect(await codeOf(() => manager.delete(`/projects/${projectId}/boq/${line.id}`))).toBe(
       'line_certified',
     );
-    expect(await codeOf(() => manager.delete(`/boq-lines/${line.id}`))).toBe('line_certified');
+  });
+
+  test('lists its certificates with their lines, unless asked to be brief', async () => {
+    await draft([line, 40]);
+    const [[whole], [brief]] = [
+      await manager.all('/certificates'),
+      await manager.all('/certificates', { brief: true }),
+    ];
+    expect(whole.lines).toEqual([{ boqLineId: line.id, cumPercent: '40' }]);
+    expect(brief).toEqual({ ...whole, lines: undefined });
+  });
+
+  test('cannot reach the BOQ lines of another', async () => {
+    const other = await manager.post('/projects', { name: 'Shed', clientName: 'Port' });
+    expect(await codeOf(() => manager.delete(`/projects/${other.id}/boq/${line.id}`))).toBe(
+      'not_found',
+    );
   });
 
   test('takes a certificate from draft to issued to paid, once each and no other way', async () => {

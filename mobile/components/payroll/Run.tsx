@@ -59,7 +59,7 @@ export function Run({ month }: { month: string }) {
   return (
     <DetailScreen
       title={t('title')}
-      query={useApiQuery(payrollApi.list, { query: { month } })}
+      query={useApiQuery(payrollApi.list, { query: { month, brief: true } })}
       footer={({ items: [run] }) =>
         (run?.status === 'draft' && (
           <Button label={t('approveRun')} onPress={() => approveRun(run)} />

@@ -35,6 +35,7 @@ export function RunList() {
       <ListScreen
         title={t('title')}
         endpoint={payrollApi.list}
+        request={{ query: { brief: true } }}
         row={(run) => ({
           title: format.month(run.month),
           subtitle: t('slipCount', { count: run.headcount }),

@@ -37,7 +37,7 @@ export function BoqTab({ project: { id, status, boqTotal } }: TabProps) {
     const title = common('removeNamed', { name: line.description });
     async function remove() {
       if (await confirm({ title, confirmLabel: common('remove'), danger: true }))
-        await write(boqApi.delete, { params: { id: line.id } });
+        await write(boqApi.delete, { params: { id: line.projectId, lineId: line.id } });
     }
     return {
       ...shown,
@@ -100,7 +100,9 @@ export function CertificatesTab({ project }: TabProps) {
         />
       )}
       <PagedRows
-        query={usePagedQuery(certificatesApi.list, { query: { projectId: project.id } })}
+        query={usePagedQuery(certificatesApi.list, {
+          query: { projectId: project.id, brief: true },
+        })}
         row={certificateRow}
         emptyText={t('noCertificates')}
       />

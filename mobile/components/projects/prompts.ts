@@ -36,7 +36,7 @@ export const promptNewBoqLine = (id: string) =>
 export const promptBoqLineChanges = (initial: BoqLine) =>
   promptForm(boqApi.update, {
     title: t('boqLine'),
-    params: { id: initial.id },
+    params: { id: initial.projectId, lineId: initial.id },
     initial,
     fields: [...boqFields()],
   });

@@ -1,11 +1,12 @@
+import type { PageQuery } from '@erp/core/schemas/common';
 import type { DebtPaymentQuery } from '@erp/core/schemas/debts';
-import { eq, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 import { customers, debtAllocations, debtPayments, sales } from '../../db/schema';
 import { notFound } from '../../failure';
 import { inBranches, requireBranch } from '../shared/access';
 import type { Context } from '../shared/context';
 import { listPage } from '../shared/paging';
-import { anyOf, byId, groupBy, ifGiven, nameOfUser, only, own } from '../shared/rows';
+import { anyOf, byId, findRow, groupBy, ifGiven, nameOfUser, only, own } from '../shared/rows';
 import { oldestFirst } from './owed';
 
 const selectPayments = (ctx: Context) =>
@@ -33,19 +34,42 @@ async function withAllocations<Payment extends { id: string }>(ctx: Context, pay
   return payments.map((payment) => ({ ...payment, allocations: byPayment.get(payment.id) ?? [] }));
 }
 
-export async function listPayments(ctx: Context, query: DebtPaymentQuery) {
-  const where = own(
-    ctx,
-    debtPayments,
-    ifGiven(debtPayments.customerId, query.customerId),
-    inBranches(ctx, debtPayments.branchId, query.branchId),
-  );
+async function pageOfPayments(ctx: Context, where: SQL, query: PageQuery) {
   const page = await listPage(
     selectPayments(ctx),
     { where, by: { at: debtPayments.at, id: debtPayments.id }, descending: true },
     query,
   );
   return { ...page, items: await withAllocations(ctx, page.items) };
+}
+
+export function listPayments(ctx: Context, query: DebtPaymentQuery) {
+  const where = own(
+    ctx,
+    debtPayments,
+    ifGiven(debtPayments.customerId, query.customerId),
+    inBranches(ctx, debtPayments.branchId, query.branchId),
+  );
+  return pageOfPayments(ctx, where, query);
+}
+
+export async function listSalePayments(ctx: Context, saleId: string, query: PageQuery) {
+  const { branchId, customerId } = await findRow(ctx, sales, saleId, 'Sale');
+  requireBranch(ctx, branchId);
+  if (!customerId) return { items: [], nextCursor: null };
+
+  const itsPayments = ctx.db
+    .select({ id: debtAllocations.paymentId })
+    .from(debtAllocations)
+    .where(own(ctx, debtAllocations, eq(debtAllocations.saleId, saleId)));
+  const where = own(
+    ctx,
+    debtPayments,
+    eq(debtPayments.customerId, customerId),
+    inArray(debtPayments.id, itsPayments),
+    inBranches(ctx, debtPayments.branchId),
+  );
+  return pageOfPayments(ctx, where, query);
 }
 
 export async function getPayment(ctx: Context, id: string) {

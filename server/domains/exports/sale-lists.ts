@@ -1,7 +1,8 @@
+import { saleStatus } from '@erp/core/rules/sales';
 import { eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
 import { customers, items, saleLines, sales } from '../../db/schema';
 import { can, inBranches } from '../shared/access';
-import { listPage } from '../shared/paging';
+import { listPage, mapPage } from '../shared/paging';
 import { anyOf, groupBy, nameOfUser, own } from '../shared/rows';
 import type { PageQuery } from '@erp/core/schemas/common';
 import type { ExportQuery } from '@erp/core/schemas/exports';
@@ -12,8 +13,8 @@ import { branchName, figure, inPeriod, localTime, tableOf, type List } from './l
 const SALES_A_STEP = 200;
 
 /** An opening debt has no number, and is no sale. */
-const pageOfSales = (ctx: Context, query: ExportQuery, page: PageQuery) =>
-  listPage(
+async function pageOfSales(ctx: Context, query: ExportQuery, page: PageQuery) {
+  const stored = await listPage(
     ctx.db
       .select({
         ...getTableColumns(sales),
@@ -34,6 +35,8 @@ const pageOfSales = (ctx: Context, query: ExportQuery, page: PageQuery) =>
     },
     page,
   );
+  return mapPage(stored, (sale) => ({ ...sale, status: saleStatus(sale, ctx.today) }));
+}
 
 export const saleList: List = (caller, query) =>
   tableOf((ctx, page) => pageOfSales(ctx, query, page), {

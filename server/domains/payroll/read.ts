@@ -10,7 +10,7 @@ import { can, inBranches, requireBranch, requirePermission } from '../shared/acc
 import { money } from '../shared/amounts';
 import type { Context } from '../shared/context';
 import { listPage, mapPage } from '../shared/paging';
-import { anyOf, ifGiven, matching, own, total } from '../shared/rows';
+import { anyOf, groupBy, ifGiven, matching, own, total } from '../shared/rows';
 import { runIsApproved, runOf } from './months';
 
 type Slip = RowOf<typeof payslips>;
@@ -58,6 +58,12 @@ export async function listRuns(ctx: Context, query: RunQuery) {
     query,
   );
   const months = page.items.map(({ month }) => month);
+  const ofPage = own(
+    ctx,
+    payslips,
+    anyOf(payslips.month, months),
+    inBranches(ctx, payslips.branchId),
+  );
   const totals = await ctx.db
     .select({
       month: payslips.month,
@@ -65,13 +71,26 @@ export async function listRuns(ctx: Context, query: RunQuery) {
       ...figures((figure) => total(payslips[figure])),
     })
     .from(payslips)
-    .where(own(ctx, payslips, anyOf(payslips.month, months), inBranches(ctx, payslips.branchId)))
+    .where(ofPage)
     .groupBy(payslips.month);
+  const slips = query.brief
+    ? []
+    : await ctx.db
+        .select({
+          month: payslips.month,
+          employeeId: payslips.employeeId,
+          ...figures((figure) => payslips[figure]),
+        })
+        .from(payslips)
+        .where(ofPage)
+        .orderBy(payslips.searchText, payslips.employeeId);
+  const slipsByMonth = groupBy(slips, ({ month }) => month);
   return mapPage(page, (run) => {
     const sums = totals.find(({ month }) => month === run.month);
     return {
       ...run,
       headcount: sums?.headcount ?? 0,
+      slips: query.brief ? undefined : (slipsByMonth.get(run.month) ?? []),
       ...figures((figure) => money(ctx, sums?.[figure] ?? 0)),
     };
   });

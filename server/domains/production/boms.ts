@@ -56,7 +56,11 @@ export function listBoms(ctx: Context, query: SearchQuery) {
 
 export async function getBom(ctx: Context, finishedItemId: string): Promise<Bom> {
   const { name, unit } = await findRow(ctx, items, finishedItemId, 'Item');
-  return { finishedItemId, name, unit, lines: await materialsFor(ctx, finishedItemId) };
+  const lines = (await materialsFor(ctx, finishedItemId)).map((line) => ({
+    ...line,
+    finishedItemId,
+  }));
+  return { finishedItemId, name, unit, lines };
 }
 
 /** The item, and all that is made from it at any depth. */

@@ -3,6 +3,7 @@ import { DONE, type PageQuery } from '@erp/core/schemas/common';
 import { MAX_BOQ_LINES, type BoqLineChanges, type NewBoqLine } from '@erp/core/schemas/projects';
 import { eq, max } from 'drizzle-orm';
 import { boqLines, projects } from '../../db/schema';
+import { notFound } from '../../failure';
 import { refused } from '../../failure';
 import type { Context } from '../shared/context';
 import { listPage } from '../shared/paging';
@@ -40,24 +41,34 @@ export async function addBoqLine(ctx: Context, projectId: string, input: NewBoqL
   return line;
 }
 
-async function holdUncertifiedLine(ctx: Context, id: string) {
-  const read = () => findRow(ctx, boqLines, id, 'BOQ line');
-  await holdActiveProject(ctx, (await read()).projectId);
-  const line = await read();
+export async function getBoqLine(ctx: Context, projectId: string, id: string) {
+  const line = await findRow(ctx, boqLines, id, 'BOQ line');
+  if (line.projectId !== projectId) throw notFound('BOQ line');
+  return line;
+}
+
+async function holdUncertifiedLine(ctx: Context, projectId: string, id: string) {
+  await holdActiveProject(ctx, projectId);
+  const line = await getBoqLine(ctx, projectId, id);
   if (!ZERO.eq(line.certifiedPercent))
     throw refused('line_certified', 'A certified line cannot be changed');
   return line;
 }
 
-export async function updateBoqLine(ctx: Context, id: string, changes: BoqLineChanges) {
-  const line = { ...(await holdUncertifiedLine(ctx, id)), ...changes };
+export async function updateBoqLine(
+  ctx: Context,
+  projectId: string,
+  id: string,
+  changes: BoqLineChanges,
+) {
+  const line = { ...(await holdUncertifiedLine(ctx, projectId, id)), ...changes };
   ctx.stage.upsert(boqLines, [line]);
-  await refreshDraft(ctx, line.projectId);
+  await refreshDraft(ctx, projectId);
   return line;
 }
 
-export async function deleteBoqLine(ctx: Context, id: string) {
-  const { projectId } = await holdUncertifiedLine(ctx, id);
+export async function deleteBoqLine(ctx: Context, projectId: string, id: string) {
+  await holdUncertifiedLine(ctx, projectId, id);
   await ctx.db.delete(boqLines).where(byId(ctx, boqLines, id));
   await refreshDraft(ctx, projectId, id);
   return DONE;

@@ -5,9 +5,9 @@ import { DONE } from '@erp/core/schemas/common';
 import type {
   Certificate,
   CertificateChanges,
+  CertificateQuery,
   Collection,
   NewCertificate,
-  OfProjectQuery,
 } from '@erp/core/schemas/projects';
 import { eq, getTableColumns } from 'drizzle-orm';
 import { boqLines, certificates, projects } from '../../db/schema';
@@ -19,11 +19,11 @@ import { byId, findRow, ifGiven, own } from '../shared/rows';
 import { holdActiveProject, holdProject } from './projects';
 import { billingOf } from './totals';
 
-export function listCertificates(ctx: Context, query: OfProjectQuery) {
-  const { lines: _lines, ...head } = getTableColumns(certificates);
+export function listCertificates(ctx: Context, query: CertificateQuery) {
+  const { lines, ...head } = getTableColumns(certificates);
   const where = own(ctx, certificates, ifGiven(certificates.projectId, query.projectId));
   return listPage(
-    ctx.db.select(head).from(certificates),
+    ctx.db.select({ ...head, ...(!query.brief && { lines }) }).from(certificates),
     { where, by: { projectId: head.projectId, number: head.number }, descending: true },
     query,
   );

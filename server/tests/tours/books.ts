@@ -41,6 +41,7 @@ async function tourDebts({ owner, main, sell }, item) {
   await owner.post(`/sales/${sale.id}/write-off`, { amount: 5, reason: 'Goodwill' });
   await owner.post(`/debt-payments/${payment.id}/reverse`, { reason: 'Wrong customer' });
   await owner.get('/debt-payments');
+  await owner.get(`/sales/${sale.id}/payments`);
   await owner.get(`/debt-payments/${payment.id}`);
   await owner.get(`/customers/${customer.id}/statement`);
   return sale;

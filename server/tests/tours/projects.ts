@@ -4,8 +4,9 @@ export async function tour({ owner }) {
   const addLine = (description) =>
     owner.post(`/projects/${projectId}/boq`, { description, unit: 'm²', qty: 10, rate: 50 });
   const [line, spare] = [await addLine('Roofing'), await addLine('Spare')];
-  await owner.patch(`/boq-lines/${line.id}`, { qty: 12 });
-  await owner.delete(`/boq-lines/${spare.id}`);
+  await owner.patch(`/projects/${projectId}/boq/${line.id}`, { qty: 12 });
+  await owner.get(`/projects/${projectId}/boq/${line.id}`);
+  await owner.delete(`/projects/${projectId}/boq/${spare.id}`);
 
   const subcontract = await owner.post('/subcontracts', {
     projectId,
