@@ -92,8 +92,8 @@ export const loanNotices = {
     ar: { title: 'موظف مغادر عليه قرض', body: 'ما زال على {{name}} {{owed, money}}' },
   },
   payslip_ready: {
-    en: { title: 'Your payslip is ready', body: 'Net pay for {{month, month}}: {{net, money}}' },
-    ar: { title: 'قسيمة راتبك جاهزة', body: 'صافي راتب {{month, month}}: {{net, money}}' },
+    en: { title: 'Your payslip is ready', body: 'Open it to see your pay for {{month, month}}.' },
+    ar: { title: 'قسيمة راتبك جاهزة', body: 'افتحها لترى راتبك عن {{month, month}}.' },
   },
   payslip_withdrawn: {
     en: {

@@ -163,15 +163,52 @@ describe('a run', () => {
     const loan = await shop.lend(await shop.employ());
     const { version } = await shop.draft();
     await shop.owner.post(`/loans/${loan.id}/write-off`, { reason: 'Hardship' });
-    expect((await shop.refusal(() => shop.owner.post(`${RUN}/approve`))).code).toBe(
-      'draft_changed',
-    );
+    expect(await shop.refusal(() => shop.owner.post(`${RUN}/approve`))).toMatchObject({
+      code: 'draft_changed',
+      details: { draft: { slips: [{ net: '3000.00' }] } },
+    });
 
     await shop.draft();
     expect((await shop.refusal(() => shop.owner.post(`${RUN}/approve`, { version }))).code).toBe(
       'draft_changed',
     );
     expect((await shop.owner.post(`${RUN}/approve`)).net).toBe('3000.00');
+  });
+
+  test('is listed with the slips of the caller’s branches, unless asked to be brief', async () => {
+    const shop = await openWorkplace(server);
+    const officer = await shop.hire('HR officer');
+    const baker = await shop.employ();
+    await shop.employ({ branchId: shop.harbour });
+    await shop.draft();
+    expect((await officer.all('/payroll'))[0].slips).toMatchObject([
+      { employeeId: baker.id, net: '3000.00' },
+    ]);
+    expect((await officer.all('/payroll', { brief: true }))[0]).not.toHaveProperty('slips');
+  });
+
+  test('keeps the amount of pay out of the inbox', async () => {
+    const shop = await openWorkplace(server);
+    const worker = await shop.employMember();
+    await shop.approve();
+    expect((await worker.all('/notifications'))[0].values).toEqual({ month: MONTH });
+  });
+
+  test('when reversed, as a repayment is, restores a loan in its borrower’s present branch', async () => {
+    const shop = await openWorkplace(server);
+    const baker = await shop.employ();
+    const loan = await shop.lend(baker);
+    const repaid = await shop.owner.post(`/loans/${loan.id}/repayments`, { amount: 50 });
+    await shop.approve();
+    await shop.owner.patch(`/employees/${baker.id}`, { branchId: shop.harbour });
+    await shop.reverse();
+    await shop.undo(repaid);
+
+    const lentIn = async (branchId) =>
+      (await shop.owner.all('/accounts', { branchId })).find(
+        ({ purpose }) => purpose === 'employee_loans',
+      ).balance;
+    expect([await lentIn(shop.main), await lentIn(shop.harbour)]).toEqual(['0.00', '1000.00']);
   });
 
   test('once approved, locks attendance, salaries and bonuses', async () => {

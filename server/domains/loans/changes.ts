@@ -2,11 +2,15 @@ import type { AccountPurpose } from '@erp/core/chart-of-accounts';
 import { effectOf, reversalOf, withEffect } from '@erp/core/rules/loans/changes';
 import type { ReasonedAction } from '@erp/core/schemas/common';
 import type { LoanChange } from '@erp/core/schemas/loan-requests';
+import { eq } from 'drizzle-orm';
+import { journalLines } from '../../db/schema';
 import { notFound, refused } from '../../failure';
 import { reverseJournal } from '../journals/post';
 import { lastApprovedMonth } from '../payroll/months';
 import type { Context } from '../shared/context';
+import { own } from '../shared/rows';
 import { entriesOf } from './entries';
+import { followReversal } from './follow-employee';
 import { journalHead, recordEntry } from './ledger';
 import { requireStillEmployed } from './lend';
 import { requireWithinPolicy } from './policy';
@@ -47,6 +51,14 @@ export async function changeLoan(ctx: Context, loanId: string, change: LoanChang
   return getLoan(ctx, loanId);
 }
 
+async function branchOfJournal(ctx: Context, journalId: string) {
+  const [line] = await ctx.db
+    .select({ branchId: journalLines.branchId })
+    .from(journalLines)
+    .where(own(ctx, journalLines, eq(journalLines.journalId, journalId)));
+  return line?.branchId ?? undefined;
+}
+
 export async function reverseEntry(
   ctx: Context,
   loanId: string,
@@ -71,5 +83,7 @@ export async function reverseEntry(
     journalId:
       entry.journalId && (await reverseJournal(ctx, entry.journalId, journalHead(loan, input.id))),
   });
+  if (entry.journalId)
+    followReversal(ctx, loan, entry, await branchOfJournal(ctx, entry.journalId));
   return getLoan(ctx, loanId);
 }

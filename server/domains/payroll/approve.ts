@@ -3,7 +3,7 @@ import { loanLines } from '@erp/core/rules/loans/postings';
 import { STILL } from '@erp/core/rules/loans/schedule';
 import { payPeriod } from '@erp/core/rules/payslips';
 import { credit, debit } from '@erp/core/rules/postings';
-import type { RunApproval } from '@erp/core/schemas/payroll';
+import { payrollRun, type RunApproval } from '@erp/core/schemas/payroll';
 import { payrollRuns } from '../../db/schema';
 import { refused } from '../../failure';
 import { postJournal } from '../journals/post';
@@ -14,7 +14,7 @@ import type { Context } from '../shared/context';
 import { groupBy } from '../shared/rows';
 import { calculateRun, type Payee } from './calculate';
 import { withSlips } from './read';
-import { holdRun, journalHead } from './runs';
+import { holdRun, journalHead, requireEveryBranch } from './runs';
 
 function branchPostings(branchId: string, payees: Payee[]) {
   const pays = payees.map(({ pay }) => pay);
@@ -33,10 +33,11 @@ function branchPostings(branchId: string, payees: Payee[]) {
   ];
 }
 
+/** It names no amount, since the inbox is not behind the lock that guards salaries. */
 const payslipNotice = ({ userId, slip }: Payee): Notice => ({
   kind: 'payslip_ready',
   to: { userIds: [userId] },
-  values: { month: slip.month, net: slip.net },
+  values: { month: slip.month },
   link: `/payroll/${slip.month}/${slip.employeeId}`,
 });
 
@@ -46,7 +47,13 @@ export async function approveRun(ctx: Context, month: string, { id, version }: R
   const period = payPeriod(month, ctx.business, run.chosenDays);
   const { payees, slips, digest } = await calculateRun(ctx, period);
   if (digest !== run.digest || (version ?? run.version) !== run.version) {
-    throw refused('draft_changed', 'A figure has changed since this draft: draft it again');
+    requireEveryBranch(ctx, slips);
+    const draft = payrollRun
+      .omit({ version: true })
+      .parse(withSlips(ctx, { ...run, workingDays: period.workingDays }, slips));
+    throw refused('draft_changed', 'A figure has changed since this draft: draft it again', {
+      details: { draft },
+    });
   }
 
   const date = period.last < ctx.today ? period.last : ctx.today;

@@ -6,6 +6,7 @@ import { employees, loanEntries, loans, payrollRuns } from '../../db/schema';
 import { refused } from '../../failure';
 import { reverseJournal } from '../journals/post';
 import { standing } from '../loans/entries';
+import { followReversal } from '../loans/follow-employee';
 import { addEntry } from '../loans/ledger';
 import { selectLoans } from '../loans/rows';
 import { notify } from '../notifications/notify';
@@ -82,8 +83,10 @@ export async function reverseRun(ctx: Context, month: string, { id, reason }: Re
     reason,
     journalId,
   } as const;
+  const paidIn = new Map(slips.map(({ employeeId, branchId }) => [employeeId, branchId]));
   for (const { loan, entry } of deducted) {
     addEntry(ctx, loan, { ...reversalOf(entry), ...reversal });
+    followReversal(ctx, loan, entry, paidIn.get(loan.employeeId));
   }
   const to = { userIds: paid.map(({ userId }) => userId) };
   await notify(ctx, [{ kind: 'payslip_withdrawn', to, values: { month }, link: '/my-pay' }]);
