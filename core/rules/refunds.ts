@@ -91,7 +91,10 @@ export function planRefund<Line extends SoldLine>(
   };
 }
 
-type Settled = Pick<Sale, 'total' | 'paidAmount' | 'writtenOff' | 'cardAmount' | 'cardRefunded'>;
+type Settled = Pick<
+  Sale,
+  'total' | 'paidAmount' | 'writtenOff' | 'cardAmount' | 'cardCollected' | 'cardRefunded'
+>;
 
 /**
  * Where a refund goes: first against what is still owed, then against what was written off, and
@@ -106,7 +109,8 @@ export function settleRefund(
   const debtCancelled = least(amount, dec(sale.total).minus(sale.paidAmount));
   const writeOffCancelled = least(amount.minus(debtCancelled), sale.writtenOff);
   const paidOut = amount.minus(debtCancelled).minus(writeOffCancelled);
-  const onCard = greatest(dec(sale.cardAmount).minus(sale.cardRefunded), ZERO);
+  const paidByCard = sum([sale.cardAmount, sale.cardCollected ?? ZERO]);
+  const onCard = greatest(paidByCard.minus(sale.cardRefunded), ZERO);
   const card = method ? (method === 'card' ? paidOut : ZERO) : least(paidOut, onCard);
   return {
     debtCancelled: debtCancelled.toFixed(places),

@@ -96,6 +96,8 @@ export const sale = z.object({
   payment: z.enum(payments),
   cashAmount: decimal,
   cardAmount: decimal,
+  /** Debt payments by card. Only on a credit sale that is read on its own. */
+  cardCollected: decimal.optional(),
   cardRefunded: decimal,
   tendered: decimal.nullable(),
   dueDate: day.nullable(),

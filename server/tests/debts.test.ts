@@ -248,3 +248,13 @@ test('an overdue sale is exported as overdue', async () => {
   for (const list of ['sales', 'sale-lines'])
     expect(String(await owner.get(`/exports/${list}`, { format: 'csv' }))).toContain('overdue');
 });
+
+test('what a card paid of a debt is refunded to the card, not from the drawer', async () => {
+  await openAt('2031-03-01T10:00:00Z');
+  const sale = await lend(2);
+  await reverse(await pay(sale, 5, { method: 'card' }));
+  await pay(sale, 12, { method: 'card' });
+  await pay(sale, 8);
+  expect(await giveBack(sale, 1)).toMatchObject({ cardAmount: '10.00', cashAmount: '0.00' });
+  expect(await giveBack(sale, 1)).toMatchObject({ cardAmount: '2.00', cashAmount: '8.00' });
+});

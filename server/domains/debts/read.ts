@@ -1,12 +1,23 @@
 import type { PageQuery } from '@erp/core/schemas/common';
 import type { DebtPaymentQuery } from '@erp/core/schemas/debts';
-import { eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, isNull, type SQL } from 'drizzle-orm';
 import { customers, debtAllocations, debtPayments, sales } from '../../db/schema';
 import { notFound } from '../../failure';
 import { inBranches, requireBranch } from '../shared/access';
+import { money } from '../shared/amounts';
 import type { Context } from '../shared/context';
 import { listPage } from '../shared/paging';
-import { anyOf, byId, findRow, groupBy, ifGiven, nameOfUser, only, own } from '../shared/rows';
+import {
+  anyOf,
+  byId,
+  findRow,
+  groupBy,
+  ifGiven,
+  nameOfUser,
+  only,
+  own,
+  total,
+} from '../shared/rows';
 import { oldestFirst } from './owed';
 
 const selectPayments = (ctx: Context) =>
@@ -77,4 +88,16 @@ export async function getPayment(ctx: Context, id: string) {
   if (!payment) throw notFound('Payment');
   requireBranch(ctx, payment.branchId);
   return only(await withAllocations(ctx, [payment]));
+}
+
+export async function collectedByCard(ctx: Context, customerId: string, saleId: string) {
+  const { id, method, reversedAt } = debtPayments;
+  const itsShare = [eq(debtAllocations.paymentId, id), eq(debtAllocations.saleId, saleId)];
+  const byCard = [eq(debtPayments.customerId, customerId), eq(method, 'card'), isNull(reversedAt)];
+  const rows = await ctx.db
+    .select({ amount: total(debtAllocations.amount) })
+    .from(debtPayments)
+    .innerJoin(debtAllocations, own(ctx, debtAllocations, ...itsShare))
+    .where(own(ctx, debtPayments, ...byCard));
+  return money(ctx, only(rows).amount);
 }

@@ -4,6 +4,7 @@ import type { SaleQuery } from '@erp/core/schemas/sales';
 import { and, eq, getTableColumns, gte, isNotNull, lt, lte, or, sql, type SQL } from 'drizzle-orm';
 import { customers, saleLines, sales } from '../../db/schema';
 import { Failure, notFound } from '../../failure';
+import { collectedByCard } from '../debts/read';
 import { inBranches, requireBranch } from '../shared/access';
 import type { Context } from '../shared/context';
 import { listPage } from '../shared/paging';
@@ -35,7 +36,7 @@ async function withLines(ctx: Context, found: Awaited<ReturnType<typeof selectSa
   }));
 }
 
-export type StoredSale = Awaited<ReturnType<typeof withLines>>[number];
+export type StoredSale = Awaited<ReturnType<typeof withLines>>[number] & { cardCollected?: string };
 
 /** A sale of any branch: the caller decides who may see it. */
 export async function findSale(
@@ -45,12 +46,10 @@ export async function findSale(
 ): Promise<StoredSale> {
   const found = await selectSales(ctx).where(own(ctx, sales, which));
   if (found.length === 0) throw missing();
-  return only(
-    await withLines(
-      ctx,
-      found.sort((a, b) => b.at.localeCompare(a.at)),
-    ),
-  );
+  const latestFirst = found.sort((a, b) => b.at.localeCompare(a.at));
+  const sale = only(await withLines(ctx, latestFirst));
+  if (sale.payment !== 'credit' || !sale.customerId) return sale;
+  return { ...sale, cardCollected: await collectedByCard(ctx, sale.customerId, sale.id) };
 }
 
 const unknownReceipt = () =>
