@@ -1,6 +1,6 @@
 export * from './useApi';
 export * from './useBranches';
-export * from './useDebounced';
+export * from './useSettled';
 export * from './useFormat';
 export * from './useLargeText';
 export * from './useMembership';

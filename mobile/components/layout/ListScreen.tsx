@@ -8,7 +8,7 @@ import { space } from '@/constants/tokens';
 import {
   isSearchable,
   useCan,
-  useDebounced,
+  useSettled,
   usePages,
   useWide,
   type Guard,
@@ -80,7 +80,7 @@ export function ListScreen<E extends ListEndpoint>(props: ListScreenProps<E>) {
   const [filterIndex, setFilterIndex] = useState(props.initialFilter ?? 0);
   const [chosen, choose] = useState<RowOf<E>>();
 
-  const q = useDebounced(typed.trim()) || undefined;
+  const q = useSettled(typed.trim()) || undefined;
   const filter = filters?.[filterIndex];
   const { params, query } = (props.request ?? {}) as AnyRequest;
   const shown = { params, query: { q, ...query, ...filter?.query } };

@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { space } from '@/constants/tokens';
-import { isSearchable, useDebounced, usePages, type ListEndpoint, type RowOf } from '@/hooks';
+import { isSearchable, useSettled, usePages, type ListEndpoint, type RowOf } from '@/hooks';
 import { useText } from '@/i18n';
 import { commonText } from '@/i18n/common';
 import type { AnyRequest } from '@/services/api/client';
@@ -127,7 +127,7 @@ function RecordPicker<E extends ListEndpoint>({
   ...picking
 }: Picking<RowOf<E>> & RecordSource<E> & { endpoint: E }) {
   const [typed, setTyped] = useState('');
-  const settled = useDebounced(typed.trim());
+  const settled = useSettled(typed.trim());
   const { params, query } = (request ?? {}) as AnyRequest;
   const serverSearches = isSearchable(endpoint);
   const q = (serverSearches && settled) || undefined;

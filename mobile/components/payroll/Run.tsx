@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { DetailScreen, PagedRows } from '@/components/layout';
 import { SalaryLock } from '@/components/salary-lock';
 import { Actions, Button, Column, Empty, Fact, SearchBox, Section, Summary } from '@/components/ui';
-import { useApiQuery, useDebounced, useFormat, usePagedQuery } from '@/hooks';
+import { useApiQuery, useSettled, useFormat, usePagedQuery } from '@/hooks';
 import { useText } from '@/i18n';
 import { commonText } from '@/i18n/common';
 import { dotted } from '@/i18n/format';
@@ -22,7 +22,7 @@ function Slips({ run }: { run: RunSummary }) {
   const common = useText(commonText);
   const format = useFormat();
   const [typed, setTyped] = useState('');
-  const q = useDebounced(typed);
+  const q = useSettled(typed);
   const slips = usePagedQuery(
     payrollApi.slips,
     { query: { month: run.month, q } },

@@ -21,7 +21,7 @@ import {
   toast,
 } from '@/components/ui';
 import { space } from '@/constants/tokens';
-import { useBranches, useBusiness, useCan, useDebounced, usePagedQuery } from '@/hooks';
+import { useBranches, useBusiness, useCan, useSettled, usePagedQuery } from '@/hooks';
 import { useText } from '@/i18n';
 import { commonText } from '@/i18n/common';
 import { countsText } from '@/i18n/reconciliations';
@@ -43,7 +43,7 @@ function BranchCount({ branchId }: { branchId: string }) {
   const [review, setReview] = useState<string[]>();
   const sheet = usePagedQuery(
     reconciliationsApi.sheet,
-    { query: { branchId, q: useDebounced(typed.trim()) || undefined } },
+    { query: { branchId, q: useSettled(typed.trim()) || undefined } },
     { enabled: can(reconciliationsApi.sheet), keepPrevious: true },
   );
   const refusedFirst = (a: string, b: string) =>

@@ -4,7 +4,7 @@ import type { ReportQuery } from '@erp/core/schemas/reports';
 import { useState } from 'react';
 import { PagedRows } from '@/components/layout';
 import { Loaded, SearchBox, Summary } from '@/components/ui';
-import { useApiQuery, useBusiness, useDebounced, useFormat, usePagedQuery } from '@/hooks';
+import { useApiQuery, useBusiness, useSettled, useFormat, usePagedQuery } from '@/hooks';
 import { useText } from '@/i18n';
 import { commonText } from '@/i18n/common';
 import { reportsText } from '@/i18n/reports';
@@ -33,7 +33,7 @@ export function ValuationReport(scope: ReportQuery) {
   const format = useFormat();
   const { decimals } = useBusiness();
   const [typed, setTyped] = useState('');
-  const q = useDebounced(typed.trim()) || undefined;
+  const q = useSettled(typed.trim()) || undefined;
   const items = usePagedQuery(
     reportsApi.valuedItems,
     { query: { ...scope, q } },

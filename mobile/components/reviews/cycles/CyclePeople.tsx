@@ -4,7 +4,7 @@ import type { ReviewCycle } from '@erp/core/schemas/review-cycles';
 import { useState } from 'react';
 import { PagedRows } from '@/components/layout';
 import { Chips, IconButton, SearchBox } from '@/components/ui';
-import { useDebounced, usePagedQuery } from '@/hooks';
+import { useSettled, usePagedQuery } from '@/hooks';
 import { useText } from '@/i18n';
 import { dotted } from '@/i18n/format';
 import { cyclesText } from '@/i18n/review-cycles';
@@ -26,7 +26,7 @@ export function CyclePeople({ cycle: { id: cycleId, counts } }: { cycle: ReviewC
 
   const occupied = reviewStatuses.filter((each) => counts[each] > 0);
   const status = occupied.find((each) => each === chosen) ?? occupied[0] ?? 'draft';
-  const q = useDebounced(typed.trim()) || undefined;
+  const q = useSettled(typed.trim()) || undefined;
   const people = usePagedQuery(
     reviewsApi.list,
     { query: { cycleId, status, q } },
