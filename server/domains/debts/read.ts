@@ -12,6 +12,7 @@ import {
   byId,
   findRow,
   groupBy,
+  idsOf,
   ifGiven,
   nameOfUser,
   only,
@@ -31,7 +32,7 @@ const selectPayments = (ctx: Context) =>
     .innerJoin(customers, own(ctx, customers, eq(customers.id, debtPayments.customerId)));
 
 async function withAllocations<Payment extends { id: string }>(ctx: Context, payments: Payment[]) {
-  const ids = payments.map(({ id }) => id);
+  const ids = idsOf(payments);
   const rows = await ctx.db
     .select({ ...getTableColumns(debtAllocations), number: sales.number })
     .from(debtAllocations)

@@ -3,7 +3,7 @@ import { eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
 import { customers, items, saleLines, sales } from '../../db/schema';
 import { can, inBranches } from '../shared/access';
 import { listPage, mapPage } from '../shared/paging';
-import { anyOf, groupBy, nameOfUser, own } from '../shared/rows';
+import { anyOf, groupBy, idsOf, nameOfUser, own } from '../shared/rows';
 import type { PageQuery } from '@erp/core/schemas/common';
 import type { ExportQuery } from '@erp/core/schemas/exports';
 import type { Context } from '../shared/context';
@@ -61,16 +61,7 @@ async function pageOfLines(ctx: Context, query: ExportQuery, { cursor }: PageQue
   const lines = await ctx.db
     .select({ ...getTableColumns(saleLines), sku })
     .from(saleLines)
-    .where(
-      own(
-        ctx,
-        saleLines,
-        anyOf(
-          saleLines.saleId,
-          page.items.map(({ id }) => id),
-        ),
-      ),
-    )
+    .where(own(ctx, saleLines, anyOf(saleLines.saleId, idsOf(page.items))))
     .orderBy(saleLines.id);
   const bySale = groupBy(lines, (line) => line.saleId);
   return {

@@ -8,15 +8,8 @@ import { recordOpeningDebts } from '../debts/opening';
 import { inBranches } from '../shared/access';
 import type { Context } from '../shared/context';
 import { listPage } from '../shared/paging';
-import { anyOf, own, total } from '../shared/rows';
-import {
-  describe,
-  differences,
-  idsOf,
-  indexById,
-  type Importer,
-  type RowOutcome,
-} from './importer';
+import { anyOf, idsOf, indexBy, own, total } from '../shared/rows';
+import { describe, differences, type Importer, type RowOutcome } from './importer';
 
 /** Those of the customers who ever owed anything, with what they owe in the caller's branches. */
 async function debtorsAmong(ctx: Context, ids: string[]) {
@@ -63,11 +56,12 @@ export const customerImporter: Importer<CustomerValues> = {
   async compare(ctx, rows, branchId) {
     ctx.lock('customer import');
     const ids = idsOf(rows);
-    const stored = indexById(
+    const stored = indexBy(
       await ctx.db
         .select()
         .from(customers)
         .where(own(ctx, customers, anyOf(customers.id, ids))),
+      'id',
     );
     const debtors = await debtorsAmong(ctx, [...stored.keys()]);
     const outcomes = rows.map((row) =>

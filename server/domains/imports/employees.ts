@@ -9,15 +9,8 @@ import { firstOpenMonth, holdPayroll } from '../payroll/months';
 import { inBranches, requireBranch } from '../shared/access';
 import type { Context } from '../shared/context';
 import { listPage } from '../shared/paging';
-import { anyOf, own } from '../shared/rows';
-import {
-  describe,
-  differences,
-  idsOf,
-  indexById,
-  type Importer,
-  type RowOutcome,
-} from './importer';
+import { anyOf, idsOf, indexBy, own } from '../shared/rows';
+import { describe, differences, type Importer, type RowOutcome } from './importer';
 
 function compareEmployee(
   { member }: Context,
@@ -72,7 +65,7 @@ export const employeeImporter: Importer<EmployeeValues> = {
       .where(own(ctx, employees, anyOf(employees.id, idsOf(rows))));
     for (const { branchId } of stored) requireBranch(ctx, branchId);
 
-    const [byId, branches] = [indexById(stored), indexById(ctx.branches)];
+    const [byId, branches] = [indexBy(stored, 'id'), indexBy(ctx.branches, 'id')];
     const outcomes = rows.map((row) =>
       compareEmployee(ctx, row, byId.get(row.id), (id = '') => branches.get(id)?.name),
     );

@@ -70,7 +70,3 @@ export const describe = (stored: Fields | undefined, changes: Fields): RowChange
       from: stored?.[field]?.toString() ?? null,
       to: changes[field]?.toString() ?? null,
     }));
-
-export const idsOf = (rows: readonly { id: string }[]) => rows.map(({ id }) => id);
-export const indexById = <Row extends { id: string }>(rows: readonly Row[]) =>
-  new Map(rows.map((row) => [row.id, row]));

@@ -10,18 +10,11 @@ import { announceItems } from '../items/write';
 import { audit } from '../shared/audit';
 import type { Context } from '../shared/context';
 import { listPage } from '../shared/paging';
-import { anyOf, groupBy, newId, own } from '../shared/rows';
+import { anyOf, groupBy, idsOf, indexBy, newId, own } from '../shared/rows';
 import { holdStock, lockAllStock } from '../stock/hold';
 import { receiveStock } from '../stock/receive';
 import { revalue } from '../stock/revalue';
-import {
-  describe,
-  differences,
-  idsOf,
-  indexById,
-  type Importer,
-  type RowOutcome,
-} from './importer';
+import { describe, differences, type Importer, type RowOutcome } from './importer';
 
 type Item = typeof items.$inferSelect;
 type Level = { branchId: string; qty: string };
@@ -142,7 +135,7 @@ export const itemImporter: Importer<ItemValues> = {
       .where(own(ctx, items, anyOf(items.id, idsOf(rows))))
       .for('no key update');
     const moved = stored.length > 0 ? await movedLevels(ctx, idsOf(stored)) : undefined;
-    const byId = indexById(stored);
+    const byId = indexBy(stored, 'id');
     const outcomes = rows.map((row) =>
       compareItem(row, byId.get(row.id), moved?.get(row.id) ?? [], branchId),
     );

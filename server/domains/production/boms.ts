@@ -5,7 +5,7 @@ import { bomLines, items, type workOrderLines } from '../../db/schema';
 import { invalid, notFound, refused } from '../../failure';
 import type { Context } from '../shared/context';
 import { listPage } from '../shared/paging';
-import { anyOf, findRow, matching, own } from '../shared/rows';
+import { anyOf, findRow, idsOf, matching, own } from '../shared/rows';
 
 export const announceProduction = (ctx: Context, branchId?: string) =>
   ctx.announce({ topic: 'production' }, { anyOf: ['prod.manage'], branchId });
@@ -69,7 +69,7 @@ async function madeFrom(ctx: Context, itemId: string) {
   for (let fresh = [itemId]; fresh.length > 0;) {
     for (const id of fresh) found.add(id);
     const users = await selectFinished(ctx, anyOf(bomLines.rawItemId, fresh));
-    fresh = users.map(({ id }) => id).filter((id) => !found.has(id));
+    fresh = idsOf(users).filter((id) => !found.has(id));
   }
   return found;
 }

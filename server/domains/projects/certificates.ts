@@ -15,7 +15,7 @@ import { invalid, notFound, refused } from '../../failure';
 import { postJournal } from '../journals/post';
 import type { Context } from '../shared/context';
 import { listPage } from '../shared/paging';
-import { byId, findRow, ifGiven, own } from '../shared/rows';
+import { byId, findRow, ifGiven, indexBy, own } from '../shared/rows';
 import { holdActiveProject, holdProject } from './projects';
 import { billingOf } from './totals';
 
@@ -54,7 +54,7 @@ async function progressLines(ctx: Context, { projectId, lines: given }: NewCerti
       cumPercent: certifiedPercent,
     }),
   );
-  const linesById = new Map(lines.map((line) => [line.boqLineId, line]));
+  const linesById = indexBy(lines, 'boqLineId');
   const seen = new Set<string>();
   for (const [index, { boqLineId, cumPercent }] of given.entries()) {
     const line = linesById.get(boqLineId);
