@@ -21,34 +21,33 @@ const draft = ({ by = owner, ...fields } = {}) =>
 const post = async (fields) => owner.post(`/journals/${(await draft(fields)).id}/post`);
 const addAccount = (code, fields) =>
   owner.post('/accounts', { code, name: `Account ${code}`, type: 'expense', ...fields });
-const refusalOf = async (call) => (await shop.refusal(call)).code;
 const profitOf = (query, by = owner) => by.get('/reports/profit-loss', { ...MARCH, ...query });
 
 describe('accounts', () => {
   test("a child has its parent's type, and a code is used once", async () => {
     const parentId = (await addAccount('6a')).id;
-    expect(await refusalOf(() => addAccount('61', { parentId, type: 'asset' }))).toBe(
+    expect(await shop.refusalCode(() => addAccount('61', { parentId, type: 'asset' }))).toBe(
       'account_type_differs',
     );
-    expect(await refusalOf(() => addAccount('٦A'))).toBe('account_code_taken');
+    expect(await shop.refusalCode(() => addAccount('٦A'))).toBe('account_code_taken');
     await addAccount('61', { parentId });
-    expect(await refusalOf(() => owner.patch(`/accounts/${parentId}`, { type: 'asset' }))).toBe(
-      'account_in_use',
-    );
+    expect(
+      await shop.refusalCode(() => owner.patch(`/accounts/${parentId}`, { type: 'asset' })),
+    ).toBe('account_in_use');
   });
 
   test('no move makes a cycle, not even two at once', async () => {
     const [a, b] = [await addAccount('6'), await addAccount('7')];
     const c = await addAccount('71', { parentId: b.id });
     const move = (child, parent) => owner.patch(`/accounts/${child.id}`, { parentId: parent.id });
-    expect(await refusalOf(() => move(a, a))).toBe('account_cycle');
+    expect(await shop.refusalCode(() => move(a, a))).toBe('account_cycle');
     expect(accepted(await Promise.allSettled([move(a, c), move(b, a)]))).toHaveLength(1);
   });
 
   test('a system account can be renamed, but not deleted or retyped', async () => {
     const path = `/accounts/${chart.sales.id}`;
-    expect(await refusalOf(() => owner.delete(path))).toBe('system_account');
-    expect(await refusalOf(() => owner.patch(path, { type: 'asset', parentId: null }))).toBe(
+    expect(await shop.refusalCode(() => owner.delete(path))).toBe('system_account');
+    expect(await shop.refusalCode(() => owner.patch(path, { type: 'asset', parentId: null }))).toBe(
       'system_account',
     );
     await owner.patch(path, { name: 'Turnover', code: '7000' });
@@ -59,10 +58,12 @@ describe('accounts', () => {
   test('an account with entries keeps its type and cannot be deleted', async () => {
     const rent = await addAccount('6');
     await post({ lines: linesOf(5, 5, rent) });
-    expect(await refusalOf(() => owner.delete(`/accounts/${rent.id}`))).toBe('account_in_use');
-    expect(await refusalOf(() => owner.patch(`/accounts/${rent.id}`, { type: 'asset' }))).toBe(
+    expect(await shop.refusalCode(() => owner.delete(`/accounts/${rent.id}`))).toBe(
       'account_in_use',
     );
+    expect(
+      await shop.refusalCode(() => owner.patch(`/accounts/${rent.id}`, { type: 'asset' })),
+    ).toBe('account_in_use');
   });
 
   test('entries are listed by account and by cost center, a page at a time', async () => {
@@ -92,7 +93,7 @@ describe('a manual journal', () => {
       details: { difference: '10.00' },
     });
     await owner.patch(`/journals/${id}`, { lines: linesOf(0) });
-    expect(await refusalOf(postIt)).toBe('journal_empty');
+    expect(await shop.refusalCode(postIt)).toBe('journal_empty');
 
     await owner.patch(`/journals/${id}`, { lines: linesOf(100) });
     expect((await profitOf()).expenses).toBe('0.00');
@@ -102,7 +103,7 @@ describe('a manual journal', () => {
 
   test('is refused a control account, a line on both sides and part of a cent', async () => {
     for (const purpose of ['receivable', 'inventory', 'employee_loans']) {
-      expect(await refusalOf(() => draft({ lines: linesOf(1, 1, chart[purpose]) }))).toBe(
+      expect(await shop.refusalCode(() => draft({ lines: linesOf(1, 1, chart[purpose]) }))).toBe(
         'control_account',
       );
     }
@@ -114,16 +115,18 @@ describe('a manual journal', () => {
 
   test('is never edited once posted, and is reversed once', async () => {
     const path = `/journals/${(await post()).id}`;
-    expect(await refusalOf(() => owner.patch(path, { memo: 'Other' }))).toBe('journal_posted');
-    expect(await refusalOf(() => owner.delete(path))).toBe('journal_posted');
-    expect(await refusalOf(() => owner.post(`${path}/reverse`, { date: '2031-03-09' }))).toBe(
-      'reversal_too_early',
+    expect(await shop.refusalCode(() => owner.patch(path, { memo: 'Other' }))).toBe(
+      'journal_posted',
     );
+    expect(await shop.refusalCode(() => owner.delete(path))).toBe('journal_posted');
+    expect(
+      await shop.refusalCode(() => owner.post(`${path}/reverse`, { date: '2031-03-09' })),
+    ).toBe('reversal_too_early');
 
     const reversals = accepted(await times(4, () => owner.post(`${path}/reverse`)));
     expect(reversals).toMatchObject([{ date: '2031-03-15' }]);
     expect((await owner.get(path)).reversedBy).toBe(reversals[0].id);
-    expect(await refusalOf(() => owner.post(`/journals/${reversals[0].id}/reverse`))).toBe(
+    expect(await shop.refusalCode(() => owner.post(`/journals/${reversals[0].id}/reverse`))).toBe(
       'journal_is_reversal',
     );
     expect(await shop.balances()).toMatchObject({ bank: '0.00', general_expenses: '0.00' });
@@ -133,7 +136,7 @@ describe('a manual journal', () => {
     const sale = await shop.sell(await shop.addItem({ qty: 1 }));
     const [journal] = await owner.all('/journals');
     expect(journal).toMatchObject({ source: 'sale', sourceId: sale.id });
-    expect(await refusalOf(() => owner.post(`/journals/${journal.id}/reverse`))).toBe(
+    expect(await shop.refusalCode(() => owner.post(`/journals/${journal.id}/reverse`))).toBe(
       'automatic_journal',
     );
   });
@@ -152,8 +155,10 @@ describe('a manual journal', () => {
       { id: theirs.id, lines: [{ branchId: shop.harbour }, { branchId: shop.harbour }] },
       { id: shared.id, lines: [{ debit: '9.00' }] },
     ]);
-    expect(await refusalOf(() => by.get(`/journals/${general.id}`))).toBe('no_branch_access');
-    expect(await refusalOf(() => by.post(`/journals/${shared.id}/reverse`))).toBe(
+    expect(await shop.refusalCode(() => by.get(`/journals/${general.id}`))).toBe(
+      'no_branch_access',
+    );
+    expect(await shop.refusalCode(() => by.post(`/journals/${shared.id}/reverse`))).toBe(
       'no_branch_access',
     );
   });
@@ -242,14 +247,14 @@ describe('reports', () => {
     for (const member of [cashier, await shop.hire('Storekeeper')]) {
       const { overdueDebts, monthProfit } = await member.get('/dashboard');
       expect([overdueDebts, monthProfit]).toEqual([undefined, undefined]);
-      expect(await refusalOf(() => profitOf({}, member))).toBe('no_access');
+      expect(await shop.refusalCode(() => profitOf({}, member))).toBe('no_access');
     }
     expect(await reader.get('/dashboard')).not.toHaveProperty('monthProfit');
     const seen = await profitOf({}, reader);
     expect(seen).toMatchObject({ income: '40.00', lines: [{ name: 'Sales' }] });
     expect(JSON.stringify(seen)).not.toMatch(/expense|profit/);
     for (const { id } of [chart.cogs, chart.inventory]) {
-      expect(await refusalOf(() => reader.get(`/accounts/${id}/entries`))).toBe('no_access');
+      expect(await shop.refusalCode(() => reader.get(`/accounts/${id}/entries`))).toBe('no_access');
     }
   });
 });

@@ -31,7 +31,6 @@ const giveBack = (sale, qty) =>
   owner.post('/returns', { saleId: sale.id, lines: [{ itemId: item.id, qty }] });
 const read = (sale) => owner.get(`/sales/${sale.id}`);
 const statement = (by = owner) => by.get(`/customers/${customer.id}/statement`);
-const refusalOf = async (call) => (await shop.refusal(call)).code;
 
 async function bringDebts(count, dueDate) {
   const debt = { customerId: customer.id, amount: dec(5), dueDate };
@@ -55,7 +54,7 @@ describe('a debt', () => {
       status: 409,
       details: { owed: '90.00' },
     });
-    expect(await refusalOf(() => pay(sale, '0.001'))).toBe('too_many_decimals');
+    expect(await shop.refusalCode(() => pay(sale, '0.001'))).toBe('too_many_decimals');
     expect(accepted(await times(5, () => pay(sale, 30, { method: 'card' })))).toHaveLength(3);
     expect(await read(sale)).toMatchObject({ status: 'paid', paidAmount: '100.00' });
     expect(await shop.balances()).toMatchObject({
@@ -69,7 +68,7 @@ describe('a debt', () => {
     const voided = await lend(1);
     await owner.post(`/sales/${voided.id}/void`, { reason: 'A mistake' });
     for (const sale of [voided, await shop.sell(item)]) {
-      expect(await refusalOf(() => pay(sale, 1))).toBe('nothing_owed');
+      expect(await shop.refusalCode(() => pay(sale, 1))).toBe('nothing_owed');
     }
   });
 
@@ -81,7 +80,7 @@ describe('a debt', () => {
       by.post(`/customers/${customer.id}/payments`, { amount });
     const collector = await shop.hire('Accountant', [shop.harbour]);
     expect((await statement(collector)).balance).toBe('30.00');
-    expect(await refusalOf(() => lumpSum(31, collector))).toBe('exceeds_debt');
+    expect(await shop.refusalCode(() => lumpSum(31, collector))).toBe('exceeds_debt');
 
     expect((await lumpSum(35)).allocations).toMatchObject([
       { number: null, amount: '5.00' },
@@ -133,8 +132,8 @@ describe('a debt', () => {
     const writeOff = await owner.post(`/sales/${forgiven.id}/write-off`, { reason: 'Moved away' });
     await giveBack(paid, 8);
     await giveBack(forgiven, 1);
-    expect(await refusalOf(() => reverse(large))).toBe('payment_returned');
-    expect(await refusalOf(() => reverse(writeOff))).toBe('payment_returned');
+    expect(await shop.refusalCode(() => reverse(large))).toBe('payment_returned');
+    expect(await shop.refusalCode(() => reverse(writeOff))).toBe('payment_returned');
     await reverse(small);
     expect((await statement()).balance).toBe('5.00');
   });

@@ -335,16 +335,21 @@ describe('an employee', () => {
     const shop = await openWorkplace(server);
     const { employee: manager, userId } = await shop.employMember();
     const baker = await shop.employ({ managerId: manager.id, hireDate: `${MONTH}-10` });
-    const codeOf = async (call) => (await shop.refusal(call)).code;
 
-    expect(await codeOf(() => shop.employ({ userId }))).toBe('user_linked');
-    expect(await codeOf(() => shop.employ({ salary: '10.005' }))).toBe('too_many_decimals');
+    expect(await shop.refusalCode(() => shop.employ({ userId }))).toBe('user_linked');
+    expect(await shop.refusalCode(() => shop.employ({ salary: '10.005' }))).toBe(
+      'too_many_decimals',
+    );
     expect(
-      await codeOf(() => shop.owner.patch(`/employees/${manager.id}`, { managerId: baker.id })),
+      await shop.refusalCode(() =>
+        shop.owner.patch(`/employees/${manager.id}`, { managerId: baker.id }),
+      ),
     ).toBe('own_manager');
     expect(
-      await codeOf(() => shop.owner.patch(`/employees/${baker.id}`, { leaveDate: `${MONTH}-09` })),
+      await shop.refusalCode(() =>
+        shop.owner.patch(`/employees/${baker.id}`, { leaveDate: `${MONTH}-09` }),
+      ),
     ).toBe('leaves_before_hire');
-    expect(await codeOf(() => shop.mark(baker, 1))).toBe('not_employed');
+    expect(await shop.refusalCode(() => shop.mark(baker, 1))).toBe('not_employed');
   });
 });

@@ -4,7 +4,6 @@ import { accepted, openShop, times, useServer } from './support';
 
 const server = useServer();
 let shop, manager;
-const codeOf = async (call) => (await shop.refusal(call)).code;
 const onceOfMany = async (call) => expect(accepted(await times(4, call))).toHaveLength(1);
 
 describe('a project', () => {
@@ -36,9 +35,9 @@ describe('a project', () => {
       lines: [{ cumPercent: '40' }, { cumPercent: '10' }],
     });
     expect((await certify([line, 100])).amount).toBe('300.00');
-    expect(await codeOf(() => draft([other, 9]))).toBe('percent_fell');
-    expect(await codeOf(() => draft([other, 101]))).toBe('invalid_input');
-    expect(await codeOf(() => draft([other, 20], [other, 30]))).toBe('repeated_line');
+    expect(await shop.refusalCode(() => draft([other, 9]))).toBe('percent_fell');
+    expect(await shop.refusalCode(() => draft([other, 101]))).toBe('invalid_input');
+    expect(await shop.refusalCode(() => draft([other, 20], [other, 30]))).toBe('repeated_line');
   });
 
   test('is billed its BOQ exactly by certificates that reach 100%', async () => {
@@ -57,16 +56,18 @@ describe('a project', () => {
   test('has one draft, which follows the BOQ until its lines are certified and frozen', async () => {
     const spare = await addLine(1, 8);
     const first = await draft([line, 50], [spare, 100]);
-    expect(await codeOf(() => draft([line, 60]))).toBe('draft_exists');
+    expect(await shop.refusalCode(() => draft([line, 60]))).toBe('draft_exists');
     await manager.patch(`/projects/${projectId}/boq/${line.id}`, { rate: 60 });
     await manager.delete(`/projects/${projectId}/boq/${spare.id}`);
     expect((await step(first, 'issue')).amount).toBe('300.00');
     expect(
-      await codeOf(() => manager.patch(`/projects/${projectId}/boq/${line.id}`, { rate: 1 })),
+      await shop.refusalCode(() =>
+        manager.patch(`/projects/${projectId}/boq/${line.id}`, { rate: 1 }),
+      ),
     ).toBe('line_certified');
-    expect(await codeOf(() => manager.delete(`/projects/${projectId}/boq/${line.id}`))).toBe(
-      'line_certified',
-    );
+    expect(
+      await shop.refusalCode(() => manager.delete(`/projects/${projectId}/boq/${line.id}`)),
+    ).toBe('line_certified');
   });
 
   test('lists its certificates with their lines, unless asked to be brief', async () => {
@@ -81,9 +82,9 @@ describe('a project', () => {
 
   test('cannot reach the BOQ lines of another', async () => {
     const other = await manager.post('/projects', { name: 'Shed', clientName: 'Port' });
-    expect(await codeOf(() => manager.delete(`/projects/${other.id}/boq/${line.id}`))).toBe(
-      'not_found',
-    );
+    expect(
+      await shop.refusalCode(() => manager.delete(`/projects/${other.id}/boq/${line.id}`)),
+    ).toBe('not_found');
   });
 
   test('takes a certificate from draft to issued to paid, once each and no other way', async () => {
@@ -94,12 +95,13 @@ describe('a project', () => {
       () => manager.delete(path),
       () => manager.patch(path, { lines: percents([[line, 50]]) }),
     ];
-    expect(await codeOf(() => step(certificate, 'pay'))).toBe('certificate_not_issued');
+    expect(await shop.refusalCode(() => step(certificate, 'pay'))).toBe('certificate_not_issued');
     for (const action of ['issue', 'pay']) {
       await onceOfMany(() => step(certificate, action));
-      for (const call of draftOnly) expect(await codeOf(call)).toBe('certificate_not_draft');
+      for (const call of draftOnly)
+        expect(await shop.refusalCode(call)).toBe('certificate_not_draft');
     }
-    expect(await codeOf(() => step(certificate, 'pay'))).toBe('certificate_not_issued');
+    expect(await shop.refusalCode(() => step(certificate, 'pay'))).toBe('certificate_not_issued');
     expect(await shop.balances()).toMatchObject({
       bank: '200.00',
       project_income: '-200.00',
@@ -111,9 +113,9 @@ describe('a project', () => {
   test('never pays a subcontractor past the value', async () => {
     const agreed = await subcontract();
     await onceOfMany(() => pay(agreed, 60));
-    expect(await codeOf(() => manager.patch(`/subcontracts/${agreed.id}`, { value: 59 }))).toBe(
-      'value_below_paid',
-    );
+    expect(
+      await shop.refusalCode(() => manager.patch(`/subcontracts/${agreed.id}`, { value: 59 })),
+    ).toBe('value_below_paid');
     const { payments } = await pay(agreed, 40);
     await onceOfMany(() =>
       manager.post(`/subcontract-payments/${payments[0].id}/reverse`, { reason: 'Too early' }),
@@ -158,7 +160,7 @@ describe('a project', () => {
       () => draft([line, 60]),
       () => step(unissued, 'issue'),
     ]) {
-      expect(await codeOf(work)).toBe('project_closed');
+      expect(await shop.refusalCode(work)).toBe('project_closed');
     }
     expect([(await pay(agreed, 100)).paid, (await step(issued, 'pay')).status]).toEqual([
       '100.00',
@@ -248,7 +250,7 @@ describe('a work order', () => {
     const stuck = await order(steps);
     for (const action of forbidden) {
       expect(
-        await codeOf(() =>
+        await shop.refusalCode(() =>
           action === 'edit'
             ? manager.patch(`/workorders/${stuck.id}`, { qty: 1 })
             : step(stuck, action),
@@ -266,8 +268,8 @@ describe('a work order', () => {
   test('rests on a bill of materials without cycles, even when two are saved at once', async () => {
     const [toast, crumbs] = [await shop.addItem(), await shop.addItem()];
     await setBom(toast, [bread, 1]);
-    expect(await codeOf(() => setBom(flour, [toast, 1]))).toBe('bom_cycle');
-    expect(await codeOf(() => setBom(flour, [flour, 1]))).toBe('bom_cycle');
+    expect(await shop.refusalCode(() => setBom(flour, [toast, 1]))).toBe('bom_cycle');
+    expect(await shop.refusalCode(() => setBom(flour, [flour, 1]))).toBe('bom_cycle');
     expect(
       accepted(await Promise.allSettled([setBom(crumbs, [toast, 1]), setBom(flour, [crumbs, 1])])),
     ).toHaveLength(1);

@@ -98,6 +98,8 @@ export async function openShop(server, details = {}) {
       if ((await shop.snapshot()) !== before) throw new Error('A refused call changed the data');
       return error;
     },
+
+    refusalCode: async (call) => (await shop.refusal(call)).code,
   };
   return shop;
 }
