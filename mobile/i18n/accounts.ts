@@ -106,7 +106,7 @@ const arabicNames: Record<AccountPurpose | AccountType, string> = {
   drawings: 'مسحوبات المالك',
   sales: 'المبيعات',
   project_income: 'إيرادات المشاريع',
-  interest_income: 'فوائد السلف',
+  interest_income: 'فوائد القروض',
   stock_gain: 'زيادات المخزون',
   other_income: 'إيرادات أخرى',
   cogs: 'تكلفة البضاعة المباعة',

@@ -53,7 +53,8 @@ function createFormat({ currency, decimals, timeZone }: Locale, language: Langua
     quantity,
     /** A change, with its plus or minus. */
     signed: (value: DecimalLike) => (dec(value).gt(0) ? `${mark}+` : '') + quantity(value),
-    percent: (value: DecimalLike) => `${mark}${quantity(value)}%${mark}`,
+    percent: (value: DecimalLike) =>
+      language === 'ar' ? `\u2068${mark}${quantity(value)}%\u2069` : `${quantity(value)}%`,
     day: dates({ ...date, timeZone: 'UTC' }),
     shortDay: dates({ day: 'numeric', month: 'short', timeZone: 'UTC' }),
     weekday: dates({ weekday: 'long', timeZone: 'UTC' }),

@@ -1,18 +1,17 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, RoundIcon, Section, Text } from '@/components/ui';
 import { moduleGroups, type AppModule } from '@/constants/modules';
 import { sizes, space } from '@/constants/tokens';
-import { useWide } from '@/hooks';
 import { useModules } from '@/hooks/useModules';
 import { useText } from '@/i18n';
 import { dashboardText } from '@/i18n/dashboard';
 
 /** Up to this many tiles are taken in at a glance, and need no headings. */
-const FEW_TILES = 8;
+const FEW_TILES = 12;
 
 function Grid({ modules }: { modules: AppModule[] }) {
-  const width = useWide() ? '25%' : '50%';
+  const width = useWindowDimensions().width >= sizes.content ? '20%' : '50%';
   return (
     <View style={styles.grid}>
       {modules.map(({ href, title, icon }) => (
@@ -31,10 +30,13 @@ function Grid({ modules }: { modules: AppModule[] }) {
 
 export function Tiles() {
   const t = useText(dashboardText);
-  const { allowed } = useModules();
-  if (allowed.length <= FEW_TILES) return <Grid modules={allowed} />;
-  return moduleGroups.map((group) => {
-    const modules = allowed.filter((module) => module.group === group);
+  const { allowed, tabs } = useModules();
+  // The group of the member's own work comes first.
+  const groups = [...new Set([tabs[0]?.group ?? moduleGroups[0], ...moduleGroups])];
+  const modulesOf = (group: string) => allowed.filter((module) => module.group === group);
+  if (allowed.length <= FEW_TILES) return <Grid modules={groups.flatMap(modulesOf)} />;
+  return groups.map((group) => {
+    const modules = modulesOf(group);
     return (
       modules.length > 0 && (
         <Section key={group} title={t(`group.${group}`)}>

@@ -44,7 +44,7 @@ export function AttendanceRow({ entry, locked, onMark }: AttendanceRowProps) {
           </Text>
         )}
       </Inline>
-      <Inline role="radiogroup" aria-label={entry.name} gap="xs">
+      <Inline role="radiogroup" aria-label={entry.name} gap="xs" wrap>
         {attendanceStatuses.map((status) => {
           const tone = status === shown ? statusTones[status] : undefined;
           return (
@@ -74,7 +74,9 @@ const styles = StyleSheet.create({
   card: { gap: space.sm, padding: space.md, marginBottom: space.sm },
   words: { flexShrink: 1 },
   choice: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '23%',
+    paddingHorizontal: space.xs,
     justifyContent: 'center',
     minHeight: sizes.touch,
     borderWidth: 1,

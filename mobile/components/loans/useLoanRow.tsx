@@ -1,6 +1,7 @@
 import { dec } from '@erp/core/money';
 import type { LoanSummary } from '@erp/core/schemas/loans';
 import { Column, Inline, Progress, Text, type RowProps } from '@/components/ui';
+import { space } from '@/constants/tokens';
 import { useFormat } from '@/hooks';
 import { useText } from '@/i18n';
 import { loansText } from '@/i18n/loans';
@@ -21,7 +22,7 @@ export function LoanProgress({ loan }: { loan: LoanSummary }) {
         of={loan.amount}
         tone={loan.status === 'settled' ? 'good' : undefined}
       />
-      <Inline spread wrap gap="xs">
+      <Inline spread wrap gap="none" style={{ columnGap: space.lg }}>
         <Text variant="caption" tone="muted" numeric>
           {repaid}
         </Text>

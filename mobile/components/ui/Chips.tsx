@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, View, type Role } from 'react-native';
 import { colors, radius, sizes, space } from '@/constants/tokens';
+import { useWide } from '@/hooks/useWide';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touch, type Action } from './Touch';
@@ -52,7 +53,7 @@ export interface ChoiceProps<Value> {
   label?: string;
 }
 
-/** One choice among a few. They wrap, or with `scroll` keep to one line across the page. */
+/** One choice among a few. They wrap, or with `scroll` keep to one line across a phone. */
 export function Chips<const Value>({
   options,
   value,
@@ -60,11 +61,13 @@ export function Chips<const Value>({
   label,
   scroll,
 }: ChoiceProps<Value> & { scroll?: boolean }) {
+  // A mouse cannot swipe to those that are out of sight.
+  const oneLine = !useWide() && scroll;
   const chips = (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.chips, scroll ? styles.line : styles.wrap]}
+      style={[styles.chips, oneLine ? styles.line : styles.wrap]}
     >
       {options.map((option) => (
         <Chip
@@ -77,7 +80,7 @@ export function Chips<const Value>({
       ))}
     </View>
   );
-  if (!scroll) return chips;
+  if (!oneLine) return chips;
   return (
     <ScrollView
       horizontal

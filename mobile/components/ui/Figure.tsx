@@ -8,8 +8,8 @@ import { Inline } from './Flow';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-/** The largest size at which so many characters fit half of a small phone's width. */
-const variantFor = (length: number) => (length <= 8 ? 'title' : length <= 10 ? 'section' : 'row');
+/** A longer value would not fit half of a small phone's width at the larger size. */
+const SHORT_VALUE = 10;
 /** Of the font's size. */
 const CHARACTER_WIDTH = 0.6;
 const LEAST_WIDTH = 150;
@@ -26,7 +26,7 @@ interface FigureProps {
 
 export function Figure({ label, value = '–', note, icon, tone, href }: FigureProps) {
   const length = withoutMarks(String(value)).length;
-  const variant = variantFor(length);
+  const variant = length > SHORT_VALUE ? 'row' : 'section';
   const { fontScale } = useWindowDimensions();
   const valueWidth = length * CHARACTER_WIDTH * typeScale[variant].fontSize * fontScale;
   return (
@@ -60,6 +60,6 @@ export const Figures = ({ children }: { children: ReactNode }) => (
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   figure: { flexGrow: 1, flexShrink: 1, gap: 2 },
-  value: { lineHeight: typeScale.title.lineHeight },
+  value: { lineHeight: typeScale.section.lineHeight },
   label: { flex: 1 },
 });
