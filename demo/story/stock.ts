@@ -55,24 +55,35 @@ export function stockEvents({ as: { storekeeper }, branches, goods }: Firm): Eve
     });
   }
 
-  function draftOrder(branch: BranchName, name: string) {
-    const { id: itemId, supplier, targetLevel: qty } = named(goods, name);
-    return storekeeper(ordersApi.create, {
-      body: { branchId: branches[branch], supplier, lines: [{ itemId, qty }] },
-    });
+  /** Acts on the last few alerts, and leaves the others for the visitor. */
+  async function answerAlerts() {
+    const { items } = await storekeeper(alertsApi.list, { query: { active: true } });
+    for (const [index, alert] of items.slice(-2).entries()) {
+      const { id: itemId, supplier, targetLevel: qty } = named(goods, alert.name);
+      const body = { branchId: alert.branchId, supplier, lines: [{ itemId, qty }] };
+      const order = await storekeeper(ordersApi.create, { body });
+      await (index === 0
+        ? storekeeper(ordersApi.place, on(order))
+        : storekeeper(alertsApi.acknowledge, on(alert)));
+    }
+  }
+
+  async function orderForWindow() {
+    const home = goods.filter(({ category }) => category === 'Home');
+    const lines = home.map(({ id }) => ({ itemId: id, qty: 12 }));
+    const body = {
+      branchId: branches.Harbour,
+      supplier: home[0]?.supplier,
+      lines,
+      note: 'For the window display',
+    };
+    await storekeeper(ordersApi.place, on(await storekeeper(ordersApi.create, { body })));
   }
 
   return {
     45: () => count('Harbour', 'Drinks', 'shortage'),
     12: () => count('Market Street', 'Dairy', 'damage'),
-    1: async () =>
-      storekeeper(ordersApi.place, on(await draftOrder('Harbour', 'Espresso beans 1kg'))),
-    async 0() {
-      await draftOrder('Hillside', 'Free-range eggs, 12');
-      const query = { itemId: named(goods, 'Halloumi 225g').id, active: true };
-      for (const alert of (await storekeeper(alertsApi.list, { query })).items) {
-        await storekeeper(alertsApi.acknowledge, on(alert));
-      }
-    },
+    5: orderForWindow,
+    0: answerAlerts,
   };
 }
